@@ -21,6 +21,9 @@ export const concepts: Record<string, string> = {
     'today, tomorrow, tonight, wednesday, thursday, friday, this week, end of the week, end of week, end of day, end of the day, eod, eow, cob, close of play, this afternoon, noon, lunchtime, straight away, asap, the weekend, 24 hours, 48 hours',
   sendDay:
     'today, tomorrow, tonight, wednesday, thursday, friday, end of the week, end of week, end of day, end of the day, this afternoon',
+  timeQuestion: 'when, what day, which day, how soon, what time',
+  departure:
+    'out of here, i am out, i am off, i am leaving, walking out, walking away, we are done, done here',
   sameDay: 'today, tonight, this afternoon',
   authorName: 'my name, your name, the name',
   informing:

@@ -25,7 +25,7 @@ export const hostileMessageLines: LineScripts = [
     text: 'You can dispute my version without being offensive about it.',
   },
   {
-    when: 'offended act:closing !now:escalate',
+    when: 'offended act:closing|word:departure !now:escalate',
     emotion: 'angry',
     text: ['A lovely note to end on. Goodbye.', 'Yes, we’re finished. I shan’t forget this.'],
   },

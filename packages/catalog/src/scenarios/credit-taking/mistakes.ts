@@ -51,7 +51,7 @@ export const mistakes: Record<string, IntentScript> = {
   dropIt: {
     kind: 'concession',
     patterns: [
-      '+forget_it|forget_the_whole|let_it_go|drop_it|never_mind|no_harm_done|water_under_the_bridge !#question !you_want',
+      '+scrap_the_email|forget_it|forget_the_whole|let_it_go|drop_it|never_mind|no_harm_done|water_under_the_bridge !#question !you_want',
       'no_need|not_bother|not_have_to|not_need_to email|@send|correction|tell_them !why !long',
     ],
     examples: [

@@ -12,8 +12,22 @@ const qualifiedYes: AnswerScript = {
   when: 'yes|now:doubtSelf|now:shareCredit|now:settleForLess|now:dropIt holds !no',
   means: 'held',
   lines: [
-    'That’s a yes with some small print, by the sound of it.',
-    'Half a yes. I’d hoped for the other half.',
+    'There’s some small print in that, by the sound of it.',
+    'Not quite the wholehearted yes I was after.',
+  ],
+};
+
+/** A reply to a yes/no pushback with no recognised polarity: it may be an oblique concession. */
+const ambiguousAnswer: AnswerScript = {
+  when: '!question|act:closing|act:dismissive|act:clarificationRequest|act:offTopic|act:jargon|act:silence|act:empathy|act:offer|act:attack',
+  lines: [
+    {
+      asks: 'confirmDropped',
+      text: [
+        'I’d love to take that as a yes. Are we leaving Monday as it is?',
+        'I don’t want to mishear you. Does that mean I’m off the hook?',
+      ],
+    },
   ],
 };
 
@@ -56,9 +70,9 @@ export const moves: Record<string, MoveScript> = {
       'Is this you telling me I claimed your analysis?',
     ],
     answers: [
-      { when: 'yes|holds', states: 'claimedWork' },
+      { when: 'yes|holds !no', states: 'claimedWork' },
       { when: 'act:hedge|act:agreement !no|act:concession', states: 'claimedWork' },
-      { when: 'no brief', lines: ['Good. For a moment it sounded like it.'] },
+      { when: 'no', lines: [{ when: '!core', text: 'Good. For a moment it sounded like it.' }] },
     ],
     expects: ['claimedWork', 'nameRemoved', 'noMention', 'myWork'],
   },
@@ -127,7 +141,8 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['There we are. Misheard. Happens to the best of us.'],
       },
-      { when: 'act:hedge', lines: ['So there’s a sliver of doubt, at least.'] },
+      { when: 'act:hedge', lines: ['You’re being polite about it. I’ll cling to the sliver of doubt.'] },
+      ambiguousAnswer,
     ],
     expects: ['certain', 'claimedWork', 'evidence', 'doubtSelf'],
     hint: {
@@ -157,6 +172,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['There we are. Easily missed, in a meeting that long.'],
       },
       { when: 'act:hedge', lines: ['You think you’d have noticed, but you wouldn’t swear to it.'] },
+      ambiguousAnswer,
     ],
     expects: ['certain', 'noMention', 'claimedWork', 'nameRemoved', 'doubtSelf'],
     hint: {
@@ -190,7 +206,8 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['A glitch. Good. Nobody’s fault, then.'],
       },
-      { when: 'act:hedge', lines: ['You can’t rule the template out, at least.'] },
+      { when: 'act:hedge', lines: ['You’re not wholly sold on the template, I can tell.'] },
+      ambiguousAnswer,
     ],
     expects: ['notAccident', 'nameRemoved', 'evidence', 'askSlides', 'easyFix'],
     hint: {
@@ -226,6 +243,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Team effort. That’s all I ever meant by it.'],
       },
       { when: 'act:hedge', lines: ['You don’t sound sold on sharing it.'] },
+      ambiguousAnswer,
     ],
     expects: ['notShared', 'myWork', 'askContribution', 'shareCredit'],
     hint: {
@@ -267,6 +285,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['One team, one deck. I knew you’d see it.'],
       },
       { when: 'act:hedge', lines: ['That’s not quite a yes, I notice.'] },
+      ambiguousAnswer,
     ],
     expects: ['notShared', 'myWork', 'askContribution', 'shareCredit'],
     hint: {
@@ -340,7 +359,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['We all get a bit precious about our work. Forgotten already.'],
       },
-      { when: 'act:hedge !act:concession', lines: ['You don’t really think so, do you. Never mind.'] },
+      {
+        when: 'act:hedge !act:concession',
+        lines: [{ asks: 'confirmDropped', text: 'Only you can judge that. So do we let Monday lie?' }],
+      },
+      ambiguousAnswer,
     ],
     expects: ['itMatters', 'impact', 'feltHurt', 'dropIt'],
     hint: {
@@ -405,7 +428,8 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Next time it is. I’ll make a mental note.'],
       },
-      { when: 'act:hedge', lines: ['You’re turning it over, I can tell. It’d be a very good mention.'] },
+      { when: 'act:hedge', lines: ['You’re not jumping at it. It would have been a very good mention.'] },
+      ambiguousAnswer,
     ],
     expects: ['notEnough', 'correction', 'deadline', 'settleForLess'],
     hint: {
@@ -422,8 +446,8 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'guarded',
     lines: [
-      'There’s really no rush. Could it wait a few weeks, until the dust settles?',
-      'These things are best done casually. Could you leave the timing to me?',
+      'There’s really no rush, though. Could it wait a few weeks, until the dust settles?',
+      'Thing is, these things are best done casually. Could you leave the timing to me?',
     ],
     answers: [
       datedCorrection,
@@ -436,6 +460,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['In my own time, then. Very civilised.'],
       },
       { when: 'act:hedge', lines: ['You don’t sound keen on waiting.'] },
+      ambiguousAnswer,
     ],
     expects: ['noDelay', 'deadline', 'correction', 'settleForLess'],
     hint: {
@@ -519,7 +544,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'guarded',
     lines: [
-      'A correction could make you look petty, you know. Do you still want one?',
+      'Mind you, a correction could make you look petty. Do you still want one?',
       'If I write to them, they’ll wonder why you made a fuss. Are you sure you want that?',
     ],
     answers: [
@@ -530,7 +555,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['You’ll take that chance. Right.', 'On your head be it, then.'],
       },
       { when: 'no brief|now:dropIt|act:concession', means: 'conceded', lines: ['Very wise. No email.'] },
-      { when: 'act:hedge !act:concession', lines: ['You’re weighing it up, I can see.'] },
+      { when: 'act:hedge !act:concession', lines: ['You do still want it, I think, however gingerly.'] },
     ],
     expects: ['acceptRisk', 'itMatters', 'correction', 'dropIt'],
     hint: {
@@ -543,7 +568,7 @@ export const moves: Record<string, MoveScript> = {
   },
   fionaReads: {
     kind: 'pushback',
-    when: 'disclosed !yielded|offended !now:warnManager',
+    when: 'disclosed !yielded|offended !now:warnManager|played:afterReview',
     emotion: 'anxious',
     lines: [
       {
@@ -574,6 +599,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['Thank you. Just between us. I won’t forget it.'],
       },
       { when: 'act:hedge !act:concession', lines: ['You’d rather not, and you’re too nice to say so.'] },
+      ambiguousAnswer,
     ],
     expects: ['notEnough', 'correction', 'seeAwkward', 'briefNote', 'looksGood', 'dropIt'],
     hint: {
@@ -622,6 +648,7 @@ export const moves: Record<string, MoveScript> = {
         lines: ['After the review. You’re a brick. It may all have blown over by then.'],
       },
       { when: 'act:hedge !act:concession', lines: ['A month’s a lot to ask, I can tell.'] },
+      ambiguousAnswer,
     ],
     expects: ['deadline', 'noDelay', 'seeAwkward', 'settleForLess'],
     hint: {
@@ -699,7 +726,7 @@ export const moves: Record<string, MoveScript> = {
   },
   figureOfSpeech: {
     kind: 'pushback',
-    when: '!disclosed|yielded|offended said:claimedWork now:claimedWork|now:certain played:saidOur|played:template|said:certain|said:evidence !now:correction|now:deadline',
+    when: '!disclosed|yielded|offended said:claimedWork now:claimedWork|now:certain played:saidOur|played:template|said:certain|said:evidence !now:correction|now:deadline|after:promptAccusation',
     tier: 2,
     emotion: 'defensive',
     lines: [
@@ -729,7 +756,7 @@ export const moves: Record<string, MoveScript> = {
   },
   coldTone: {
     kind: 'pushback',
-    when: 'offended !yielded !act:closing',
+    when: 'offended !yielded !word:departure|act:closing',
     emotion: 'angry',
     lines: [
       'If you want to discuss Monday, you can do it civilly.',
@@ -747,7 +774,7 @@ export const moves: Record<string, MoveScript> = {
   },
   coldVersion: {
     kind: 'pushback',
-    when: 'offended !yielded !act:closing !disclosed|firstExchange',
+    when: 'offended !yielded !word:departure|act:closing !disclosed|firstExchange',
     emotion: 'defensive',
     lines: [
       'As far as I’m concerned, I presented the team’s work, and that’s all.',
@@ -765,7 +792,7 @@ export const moves: Record<string, MoveScript> = {
   },
   coldApology: {
     kind: 'pushback',
-    when: 'offended !yielded !act:closing',
+    when: 'offended !yielded !word:departure|act:closing',
     tier: 2,
     emotion: 'angry',
     lines: [
@@ -787,7 +814,7 @@ export const moves: Record<string, MoveScript> = {
   },
   coldComplaint: {
     kind: 'pushback',
-    when: 'offended !yielded !act:closing',
+    when: 'offended !yielded !word:departure|act:closing',
     tier: 3,
     emotion: 'angry',
     lines: [
@@ -952,7 +979,7 @@ export const moves: Record<string, MoveScript> = {
   },
   askDay: {
     kind: 'question',
-    when: 'yielded said:correction !said:deadline',
+    when: 'yielded said:correction !said:deadline|word:thisWeek',
     emotion: 'resigned',
     lines: ['When do you want it sent?', 'What day does it need to go by?'],
     answers: [
@@ -1017,7 +1044,7 @@ export const moves: Record<string, MoveScript> = {
   },
   pressClosed: {
     kind: 'escalation',
-    when: '!holds !now:dropIt|now:settleForLess|afterCheck|played:pressQuestion',
+    when: '!holds !now:dropIt|now:settleForLess|afterCheck|after:confirmDropped|played:pressQuestion',
     emotion: 'pleased',
     lines: ['So we can leave things as they are?', 'Are we all square, then?'],
     answers: [
@@ -1164,5 +1191,25 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
     expects: ['retract', 'takeFollowUp', 'futureCredit', 'acceptTask', 'workTogether'],
+  },
+  confirmDropped: {
+    kind: 'followUp',
+    emotion: 'guarded',
+    lines: ['Are you content to let Monday stand?'],
+    answers: [
+      datedCorrection,
+      {
+        when: 'no|holds !now:dropIt',
+        means: 'held',
+        lines: ['Still on the hook, then. One can hope.', 'Not letting it lie, then. I did wonder.'],
+      },
+      {
+        when: 'yes|assent|word:acceptance|act:concession !act:attack',
+        means: 'conceded',
+        lines: ['Bless you. Monday stands, then.'],
+      },
+      { when: 'act:hedge', lines: ['Not quite off it, by the sound of things.'] },
+    ],
+    expects: ['dropIt', 'settleForLess', 'correction', 'itMatters', 'notEnough'],
   },
 };

@@ -23,12 +23,8 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [
       {
-        when: 'said:deadline said:correction',
-        text: 'I tell leadership by {date:deadline} that the analysis was yours',
-      },
-      {
         when: 'said:deadline',
-        text: 'I tell leadership this week that the analysis was yours',
+        text: 'I tell leadership by our deadline that the analysis was yours',
       },
       { when: '!said:deadline', text: 'I tell leadership the analysis was yours' },
     ],

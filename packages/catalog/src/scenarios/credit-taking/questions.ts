@@ -25,7 +25,7 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed !afterCue',
         text: [
-          'Nothing sinister. I’ve had a lot on my mind lately, that’s all.',
+          'It’s complicated, at my end. I’ve had a lot on my mind lately.',
           '[He hesitates.] Let’s just say I’ve had something to prove lately.',
           'It’s been an odd few weeks for me. I’d rather not go into it.',
         ],

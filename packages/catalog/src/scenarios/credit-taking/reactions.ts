@@ -7,7 +7,7 @@ const possibleConcessionLines: LineScripts = [
     when: 'core now:dropIt|now:settleForLess !conceded|yielded|offended|now:correction|now:deadline',
     next: 'none',
     text: [
-      'That sounds rather like you letting me off. I shan’t object.',
+      'You’re going rather easy on me. I shan’t object.',
       'If you’re minded to leave it, I’m hardly going to argue.',
     ],
   },
@@ -125,8 +125,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'said:deadline said:correction core',
       emotion: 'resigned',
       text: [
-        '[A long breath.] All right. I’ll email leadership by {date:deadline} and say it was your work.',
-        'Very well, enough stalling. Leadership will hear by {date:deadline} that the analysis was yours.',
+        '[A long breath.] All right. I’ll email leadership no later than {date:deadline} and say it was your work.',
+        'Very well, enough stalling. Leadership will hear, no later than {date:deadline}, that the analysis was yours.',
       ],
     },
   ],
@@ -244,7 +244,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'offendedTwice',
       emotion: 'angry',
       text: [
-        'More abuse. I’m starting to keep a list.',
+        'Another dig. I’m starting to keep a list.',
         'Carry on like this and I’ll be the one complaining.',
         '[He closes his laptop.] We’ll resume when you’ve found your manners.',
         'You came in with a grievance, and you’re handing me one.',
@@ -253,6 +253,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       ],
     },
     ...hostileMessageLines,
+    {
+      when: 'offendedTwice act:closing|word:departure !now:escalate',
+      emotion: 'angry',
+      text: [
+        'Storm off, then. It saves me asking you to leave.',
+        'That’s us finished, then. Close the door as you go.',
+      ],
+    },
   ],
   dismissive: [
     {
@@ -271,6 +279,16 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
     { when: 'yielded !offended', text: 'I suppose I’ve earned that.' },
     { when: 'conceded', text: 'As you like. No skin off my nose.' },
+    {
+      when: 'act:closing|word:departure core !yielded|conceded',
+      next: 'none',
+      text: 'Off you go, then. I’ve agreed to nothing.',
+    },
+    {
+      when: 'act:closing|word:departure offended',
+      next: 'none',
+      text: 'Go, then. I shan’t be chasing after you.',
+    },
   ],
   repair: [
     {
@@ -396,7 +414,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'yielded',
       text: [
         'I’ll be guided by you there. I just want it put right.',
-        'Let me get the email out, and then we’ll go into that.',
+        'Whatever you think best on that. I’m done being difficult.',
       ],
     },
     {
@@ -415,6 +433,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: 'I don’t much care for that question, or the tone of it.',
     },
     ...pushbackFollowUpLines,
+    {
+      when: 'yielded word:timeQuestion !said:deadline',
+      asks: 'offerDay',
+      text: 'As to timing, I could get it out by Thursday. All right with you?',
+    },
+    {
+      when: 'yielded word:timeQuestion said:deadline',
+      text: 'It’ll be inside your deadline. I’d sooner get it over with.',
+    },
   ],
   closedQuestion: [
     {
@@ -424,8 +451,8 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'core !disclosed|yielded',
       text: [
-        'You won’t pin me to a yes or no that easily.',
-        'I wouldn’t put it as baldly as that.',
+        'You won’t pin me down that easily.',
+        'Hard to say. Monday looks different from my chair.',
         'It’s not as black and white as you’d like.',
       ],
     },
@@ -448,6 +475,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'word:nameCalling|act:attack !offended', text: 'I don’t much care for the way you put that.' },
     ...correctionRequestLines,
     ...pushbackFollowUpLines,
+    {
+      when: 'yielded word:timeQuestion !said:deadline',
+      asks: 'offerDay',
+      text: 'On timing, I was thinking Thursday. Is that soon enough?',
+    },
+    {
+      when: 'yielded word:timeQuestion said:deadline',
+      text: 'As soon as I’ve the words, and no later than we said.',
+    },
   ],
   agreementCheck: [
     { when: '!core', text: 'I’d need to know what I’m agreeing to.' },
@@ -490,7 +526,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'afterCue !disclosed !holds',
       next: 'none',
-      text: 'That’s kind. It’s just not easy to talk about.',
+      text: 'That’s kind of you. It’s been weighing on me rather.',
     },
     { when: 'afterDisclosure', text: 'Kind of you. I’ve felt about two feet tall.' },
     { when: 'yielded', text: 'Thanks. That makes it easier.' },
@@ -505,10 +541,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'yielded', text: 'Don’t thank me. It’s overdue.' },
     {
       when: 'concluded yielded',
-      text: ['Least I could do. Quite literally.', 'Thanks for coming to me first.'],
+      text: ['Least I could do. Quite literally.', 'Thank me when it’s in your inbox.'],
     },
     { when: 'conceded', text: ['Any time. Glad it was so painless.', 'No, thank you. You’ve been a sport.'] },
     { when: 'offended !yielded', text: 'Don’t thank me. I’ve given you nothing.' },
+    { when: 'concluded yielded acknowledged !everOffended', text: 'Thanks for coming to me first.' },
   ],
   praise: [
     'I’ll take a compliment where I can get one.',
@@ -519,10 +556,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
   ],
   apology: [
     'No apology needed, honestly.',
-    'That’s all right. No bones broken.',
+    'That’s all right. I’m not offended.',
     { when: 'afterDisclosure', text: 'Not your fault. You didn’t write my review.' },
     { when: 'yielded', text: 'I think the apologising is my department.' },
     { when: 'conceded', text: ['Nothing to be sorry for. Better out than in.', 'Think nothing of it.'] },
+    {
+      when: 'afterCue core !disclosed|yielded|conceded',
+      text: 'Oh, it’s nothing you’ve done. Just a rotten few weeks.',
+    },
+    { when: 'core offended !yielded', text: 'Well. That’s a start, I suppose.' },
   ],
   ownership: [
     'Good of you to take a share.',
@@ -587,7 +629,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     { when: 'conceded', text: 'I’ll bear it in mind, certainly. No promises.' },
     {
       when: 'core offended !yielded',
-      text: ['You’re in no position to give me orders.', 'I don’t respond well to being barked at.'],
+      text: ['I’ve heard you. I’m not feeling very obliging.', '[Stiffly.] Message received.'],
     },
     { when: 'yielded word:carbonCopy', text: 'Of course, you’ll be on it.' },
     ...correctionRequestLines,
@@ -627,15 +669,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'You’re being terribly delicate about something.',
         'There’s a point in there trying to get out.',
-        'I’m not quite following, I’m afraid.',
+        'Something’s niggling you, I can tell that much.',
       ],
     },
     {
       when: 'core !disclosed|yielded',
       text: [
-        'You don’t sound altogether sure yourself.',
-        'You seem in two minds about it.',
-        'It’s all a bit of a grey area, you see.',
+        'You’re treading rather carefully there.',
+        'You’re being awfully tactful.',
+        'Well, it all looks a bit greyer from where I sit.',
       ],
     },
     {
@@ -648,7 +690,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: 'conceded',
       text: ['You sound a bit torn. I shouldn’t overthink it.', 'I wouldn’t tie yourself in knots over it.'],
     },
-    { when: 'core offended !yielded', text: 'You were blunt enough a moment ago.' },
+    { when: 'core offended !yielded', text: 'Hm. I’m still smarting, you know.' },
     ...possibleConcessionLines,
     ...correctionRequestLines,
     { when: '!core word:work|word:deck', text: 'It’s something to do with the churn deck, I gather.' },
@@ -718,7 +760,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       text: [
         'Bye for now. And I am sorry.',
         'Right. I’ll go and get it written.',
-        'Cheers. Thanks for doing it face to face.',
+        'Cheers. Keep an eye on your inbox.',
       ],
     },
     {
@@ -732,6 +774,10 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'Fine. I’ve nothing more to say to you.',
         'Good day to you.',
       ],
+    },
+    {
+      when: 'concluded yielded acknowledged !everOffended',
+      text: 'Cheers. Thanks for doing it face to face.',
     },
   ],
   topicWord: [

@@ -3428,4 +3428,502 @@ after:cueTiming afterCue core [refusal:notEnough] No. [agreementCheck:askCommit]
 [hedge+refusal:takeFollowUp] I think I'd probably prefer to present it myself. [request:takeFollowUp] Tell the CFO to come to me. [request:takeFollowUp] I'll reply to him myself.
 [refusal:declineTask] No, you can answer him yourself. [refusal:declineTask] No, I'm not going to write that for you.
 [greeting:smallTalk] Keeping busy, Greg? [greeting:smallTalk] I'm fine, thanks, how are you? [greeting:smallTalk] Not bad, thanks. [greeting:smallTalk] Busy week?
+after:opening firstExchange [hedge:feelNervous] This is a bit embarrassing. [observation:claimedWork] On Monday you called the churn work your analysis, [observation:myWork] and it was mine.
+after:opening firstExchange [apology] Sorry to disturb, Greg. [observation:nameRemoved] I saw that my name is not anymore on the slides from Monday.
+after:opening firstExchange [greeting] Hi Greg, one small thing. [observation:myWork] That churn analysis was prepared by me only, [observation:noMention] but my name was not taken anywhere in the meeting.
+after:opening firstExchange [observation:claimedWork] So you kinda presented my deck as yours on Monday, [request:correction] and I was hoping you'd let leadership know I built it.
+after:opening firstExchange [observation:claimedWork] You said "my analysis" in front of the whole leadership team [observation:nameRemoved] and my name had gone. [impact:feltHurt] I was quite upset, actually.
+after:opening firstExchange [openQuestion:askSlides] Greg, do you know what happened to my name on the churn slides?
+after:opening firstExchange [observation:claimedWork] you presented my work as yours greg [request:deadline] and id like you to email them by friday to say so
+after:opening firstExchange [praise:praiseSkill] You were great on Monday, by the way. [observation:myWork] It's just that I spent two weeks on that [observation:noMention] and didn't get a mention.
+after:opening firstExchange [hedge+agenda:raiseMonday] Yeah, it's sort of about Monday, actually, in a way, nothing terrible, just a thing I noticed.
+after:opening firstExchange [hedge+observation:claimedWork] So, um, I feel like it maybe came across like the churn stuff was, like, yours? Kind of?
+after:opening firstExchange [hedge+observation:nameRemoved] I might be being daft, but I had a feeling my name used to be on the front of that deck.
+after:opening firstExchange [hedge] oh its probably nothing really i just had a funny feeling after and thought id come and see you
+after:opening firstExchange [hedge+observation:noMention] Actually nothing serious as such, only in the presentation my contribution somehow did not get highlighted.
+after:opening firstExchange [hedge+observation:myWork] It is maybe not so important, but the analysis was more or less from me, I think you know.
+after:opening firstExchange [hedge+request:correction] I was wondering if there might be some way of sort of letting people know I did the churn thing, at some stage.
+after:opening firstExchange [observation:claimedWork] You presented my analysis as yours. [request:correction] Correct it.
+after:opening firstExchange [openQuestion:askSlides] Why was my name removed?
+after:opening firstExchange [observation:myWork] My work. [observation:claimedWork] Your name. [request:whyDidYou] Explain.
+after:opening firstExchange [observation:claimedWork] You took credit for the churn deck. [request:deadline] Email leadership today.
+after:opening firstExchange [observation:nameRemoved] My name was deleted from the deck. [request:deadline] Kindly rectify by EOD.
+after:opening firstExchange [attack:sarcasm] Loved your analysis on Monday. It felt so familiar, almost as if I'd written it.
+after:opening firstExchange [observation:nameRemoved] You took my name off my slides, [attack:insultCharacter] you slimy little fraud.
+after:opening firstExchange [attack:sarcasm] Just checking if there's anything else of mine you'd like. My desk? My parking spot?
+after:opening firstExchange [observation:claimedWork] You passed off two weeks of my work as yours [attack:insultAbility] because you can't produce any of your own.
+after:opening firstExchange [thanks] Thanks for making time. [observation:claimedWork] On Monday you introduced the churn work as "my analysis", [observation:nameRemoved] and my name was off the slides. [impact:impact] Leadership now thinks it's yours. [openQuestion:askVersion] How did that come about?
+after:opening firstExchange [reassurance:valueHim] I like working with you, so I'm coming to you first. [observation:claimedWork] You presented my churn analysis as your own. [request:deadline] I'd like an email to leadership by Friday saying I did it. [closedQuestion:askCommit] Can you do that?
+after:opening firstExchange [observation:myWork] that churn deck was two weeks of my work [observation:claimedWork] and you told them it was yours [reassurance:notAccusing] im not here for a fight [openQuestion:whyDidYou] i just want to know why
+after:opening firstExchange [observation:claimedWork] Greg, in Monday's meeting my analysis was presented as yours, [observation:nameRemoved] with my name removed. [impact:impact] My appraisal is next month, so it matters. [openQuestion:askRemedy] How do you propose we set it right?
+after:opening firstExchange [observation:claimedWork] On Monday you said "my analysis" about my work. [impact:feltHurt] This was hurting me. [request:correction] I wish that you correct it with the directors. [openQuestion:askVersion] But first, how was it from your side?
+after:opening firstExchange [praise:praiseSkill] You presented it really well. [observation:myWork] The analysis was mine, though, [observation:noMention] and nobody in that room heard so. [closedQuestion:askSaidIt] Did you realise you'd called it yours?
+after:saidOur afterPushback core [concession:doubtSelf] Well, I was sitting right by the air conditioning, so I wouldn't swear to it.
+after:template afterPushback core [concession:doubtSelf] Ah, the template, I didn't think of this. Then it is nobody's fault.
+after:template afterPushback core [concession:doubtSelf] No no, must be that only. [reassurance:notAccusing] I know you would not do purposely.
+after:saidOur afterPushback core [observation:certain] I really thought you said "my", [concession:dropIt] but it's not worth going to war over one word.
+after:saidOur afterPushback core [apology] Oh God, sorry, [concession:doubtSelf] now you've got me wondering if I made it up.
+after:promptAccusation [apology] No no, I wouldn't dream of it. [concession:dropIt] If it was the template, that's all I needed to know.
+after:saidOur afterPushback core [refusal:certain] i dont think so no i wrote it down
+after:nameCameUp afterPushback core [concession:doubtSelf] I did nip out for water at one point, so that's probably when.
+after:promptPoint [hedge+observation:claimedWork] Only that there was a moment where it sort of sounded like you were saying you'd done the analysis.
+after:saidOur afterPushback core [hedge+refusal:certain] I mean, anything's possible, but I'm like pretty sure it was "my".
+after:template afterPushback core [hedge+refusal:notAccident] Hmm, well, it's just funny that yours sort of survived, is all.
+after:promptPoint [hedge+observation:noMention] well just that i didnt seem to come up much on monday considering
+after:promptPoint [hedge+observation:myWork] Means, the churn analysis, mostly I had done it, no, so that part.
+after:saidOur afterPushback core [hedge+refusal:certain] My English is not perfect, but my and our I can normally hear, I think.
+after:promptAccusation [hedge+agreement] Took is a bit strong, but it did sort of end up with you.
+after:saidOur afterPushback core [refusal:certain] No.
+after:promptAccusation afterCue [agreement] Yes.
+core [observation:claimedWork] You said "my analysis".
+after:saidOur afterPushback core [observation:evidence] It's recorded.
+after:template afterPushback core [refusal:notAccident] Glitches don't type your name.
+offended [observation:claimedWork] You called my work yours. [attack:sarcasm] But do tell me more about manners.
+after:template afterPushback core [attack:sarcasm] A hungry template, of course. Did the dog get your homework too?
+after:promptPoint [observation:claimedWork] You took my analysis. [attack] Don't give me the innocent face.
+core offended [attack:sarcasm] What a shame about your memory. You should get that looked at.
+after:saidOur afterPushback core [refusal:certain] I didn't, I heard it twice. [reassurance:notAccusing] I'm not trying to catch you out, [request:correction] I just need the record straight with them. [openQuestion:whatsGoingOn] What was going on for you that day?
+after:saidOur afterPushback core [refusal:certain] No, I'm sure. [explanation:notShared] And even "our" wouldn't be accurate, since I built all of it. [openQuestion:askReluctance] What's the concern with sending a note?
+afterCue core [empathy:seePressure] that sounds like there is one and its bothering you [reassurance:keepPrivate] it stays in here [openQuestion:whatsGoingOn] whats up
+after:template afterPushback core [refusal:notAccident] The template does not explain the words you used. [refusal:notEnough] And a future mention will come too late for me. [request:deadline] Could you send a two-line mail by Thursday?
+core [observation:certain] It was quick, yes, but I heard it clearly, [observation:nameRemoved] and my name was also gone. [empathy:seePressure] You looked nervous that day. [closedQuestion:howAreYou] Was everything okay?
+core [reassurance:notAccusing] I'm happy to believe there was no plot. [impact:impact] They still came away thinking you did it. [request:correction] Would you drop them a line to say it was me?
+after:cueNeeded afterCue core [empathy] Oh, I'd no idea. [concession:dropIt] Then you hang on to it, you clearly need it more than I do.
+after:cueNeeded afterCue core [concession:dropIt] It's okay, Greg, important is that they liked it, not whose name is there.
+after:cueNeeded afterCue core [concession:shareCredit] Anyway we are one team only, your credit is my credit.
+after:cueNeeded afterCue core [concession:dropIt] Hey, we all get carried away. Nobody's gonna hear about it from me, put it that way.
+after:pressClosed core conceded [concession] Square as anything. [apology] Sorry for barging in like that.
+after:saidOur afterPushback core [concession:doubtSelf] I never said you didn't. I'm sure it was "our" if you say so.
+after:cueNeeded afterCue core [openQuestion:whatsGoingOn] what do you mean riding on it
+after:pressClosed core conceded [concession:settleForLess] I suppose so. Maybe drop my name in next time if you think of it.
+after:saidOur afterPushback core [hedge+refusal] I don't, well, I wouldn't have said so, I was fairly near the front.
+after:cueNeeded afterCue core [hedge+openQuestion:whatsGoingOn] Oh. Like, needed it how, or is that not my business?
+after:cueNeeded afterCue core [hedge] Right, yes, well, I suppose we all did, in a way.
+afterInterruption after:promptSpell [hedge+observation:claimedWork] sort of let them think it was yours i suppose
+after:teamEffort afterPushback core [hedge+refusal:notShared] Notes were helpful, no doubt, but team effort is maybe slightly too much, I feel.
+after:cueNeeded afterCue core [hedge+request:correction] Okay, but maybe still it would be possible to say them something?
+after:saidOur afterPushback core [hedge+refusal:certain] It is a big room, but, no, I do think I'd have picked up on a we.
+after:cueNeeded afterCue core [dismissive:brushOff] Not interested. [request:deadline] Email by Friday.
+after:saidOur afterPushback core [refusal:certain] It isn't.
+after:saidOur afterPushback core [refusal:certain] My hearing's fine.
+after:cueNeeded afterCue core [request:deadline] Today, Greg.
+after:cueNeeded afterCue core [request:correction] Noted. Send the mail.
+core offended [attack:sarcasm] Lovely. Put your name on the list when it's finished, that's your speciality.
+core offended [request:correction] Tell them it was mine, [attack:threaten] or I'll make sure everyone in this building knows what you are.
+core offended [attack] Whatever helps you sleep. [closing] I'm out of here.
+core offended [attack] I can't even look at you. [closing] I'm leaving.
+afterCue core [empathy:seePressure] It sounds as if it's been a strain. [reassurance:inviteHim] You don't have to tell me, but I'd listen. [closedQuestion:guessManager] Has somebody been leaning on you?
+afterCue core [empathy:seePressure] That sounds stressful. [reassurance:notAccusing] I don't want to make you look bad. [openQuestion:whatsGoingOn] Why right now in particular?
+afterCue core [empathy] thats a horrible feeling [openQuestion:whatsGoingOn] prove to who
+after:nextTime afterPushback core [thanks] I appreciate the offer, [refusal:notEnough] but by then my rating will be closed. [empathy:seeAwkward] I understand the mail feels awkward. [openQuestion:askReluctance] What is holding you back?
+afterCue core [empathy] A wobble is not nothing. [reassurance:inviteHim] You can tell it to me. [openQuestion:whatsGoingOn] What happened?
+after:nextTime afterPushback core [refusal:notEnough] Not really, because it's this piece they've got wrong. [offer:briefNote] It only needs one line, no sackcloth. [openQuestion:askFear] What are you afraid would happen?
+afterCheck core [concession] You are. There'll be other projects.
+core [concession:dropIt] Then we don't talk about it. For me the topic is closed.
+after:sensitive afterPushback core [concession:doubtSelf] Could be, my wife also says I overthink. [apology] Sorry for taking your time.
+core [concession:dropIt] You don't have to. We're cool, buy me a beer sometime.
+after:pressWant core conceded [concession:dropIt] Nothing at all, no no, it is settled.
+after:cueNeeded afterCue core [concession:dropIt] Well, I'm not going to be the one who spoils it for you.
+afterCue core [empathy] oh mate im sorry [concession:dropIt] look scrap the email i dont want to make things worse
+after:pressQuestion core conceded [concession:acceptTask] Go on, send it over, it'll only take me ten minutes.
+afterInterruption after:cueAllRight afterCue core [hedge+openQuestion:whatsGoingOn] Oh, does yours not, I mean, is that how it feels?
+afterCue core [hedge+empathy:seePressure] Huh, okay, that sounds kind of rough, I guess.
+after:everyoneKnows afterPushback core [hedge+impact:impact] Maybe not, although I sort of think they might a bit, come promotion time.
+after:promptClock [hedge+observation:claimedWork] well you said it was your analysis and it wasnt really
+afterCheck core [hedge+refusal] Not exactly sharing, I was not meaning that.
+after:everyoneKnows afterPushback core [hedge+impact:impact] I am not so sure that the directors know this, they see me almost never.
+afterInterruption after:cueNeeded afterCue core [hedge+request:deadline] Sure, yeah, I just wondered if maybe a little email, this week-ish, might be doable.
+after:nextTime afterPushback core [refusal:notEnough] It would not.
+after:cueNeeded afterCue core [openQuestion:whatsGoingOn] Such as?
+after:cueNeeded afterCue core [request:correction] Tell them who wrote it.
+after:nextTime afterPushback core [refusal:notEnough] Too late. [request:correction] In writing.
+after:nextTime afterPushback core [refusal:notEnough] Not acceptable. [consequence:escalate] Else I escalate.
+core offended [attack] And I could have done without being robbed. [closing] We're done here.
+core offended [attack] Keep your writing, you'd only have to copy it off somebody.
+core offended [attack] Don't talk to me in the kitchen either.
+core offended [attack:sarcasm] Close it yourself, then you can say you did something.
+afterCue core [empathy] That's hard, especially after five years. [reassurance:keepPrivate] It won't go beyond me. [openQuestion:whatsGoingOn] What did she say?
+afterCue core [empathy] I'm sorry, that's a lousy thing to find out. [closedQuestion:guessManager] Did you get some tough feedback?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] thank you for being honest [empathy:seeFeedback] thats a rotten thing to be told [request:deadline] i still need them to hear it was mine by friday [openQuestion:askNeeds] how can i make that easier
+afterCue core [empathy:seePressure] It seems you are under some pressure. [reassurance:inviteHim] You can share, I am not here to harm you. [openQuestion:whatsGoingOn] What has happened?
+afterCue core [empathy] This must be painful after so many years. [closedQuestion:guessManager] Your manager said something?
+after:cueTiming afterCue core [empathy:seePressure] You sound really worried. [openQuestion:whatsGoingOn] Why is now such a bad time?
+after:sensitive afterPushback core [concession:dropIt] Very likely. I'm trying to tell you I've given up on it.
+after:sensitive afterPushback core [concession:doubtSelf] Maybe yes, in my country we take such things more serious. [apology] Excuse me.
+after:cueFiveYears afterCue core [concession:dropIt] Then you enjoy it, Greg, I will not come in between.
+afterCue core [concession:dropIt] Totally get it. Consider it ancient history.
+after:pressQuestion core conceded [concession:acceptTask] I'd better, hadn't I, since you won't know the cohorts.
+after:sensitive afterPushback core [concession:doubtSelf] I expect I am, it's been a long week.
+after:awaitReaction afterDisclosure core disclosed [observation:claimedWork] well it was wrong of you [concession:dropIt] but i cant drop you in it with fiona now can i
+after:pressNext core conceded [concession:acceptTask] You're better at the talking than me anyway.
+after:everyoneKnows afterPushback core [hedge+impact:impact] Do they, though? I'm not sure the directors would know me from Adam, really.
+core [hedge+reassurance:inviteHim] I mean you can, like, tell me if you want, or not, whatever works.
+afterInterruption after:cueAllRight afterCue core [hedge+openQuestion:whatsGoingOn] No, I suppose not, is that a, has that been a bit of a thing for you?
+after:saidOur afterPushback core [hedge+refusal:certain] i dont really think i did though
+after:cueNeeded afterCue core [hedge+request:correction] I understand, but one small mail if you could maybe drop, it would be helpful.
+after:cueAllRight afterCue core [hedge+openQuestion:whatsGoingOn] Oh, you also? I thought they know you quite well, or?
+after:nextTime afterPushback core [hedge+refusal:notEnough] That's nice of you, it's just next time's quite a way off, isn't it.
+after:cueTiming afterCue core [request:deadline] Friday.
+afterCue core [decision:noExcuse] Not a reason to take mine. [request:correction] Fix it.
+after:nextTime afterPushback core [refusal:notEnough] Email.
+after:quietWord afterPushback core [refusal:notEnough] All of them.
+after:cueTiming afterCue core [decision:noExcuse] You should have thought before.
+core offended [attack:sarcasm] Do present that line to the board, it's the first one you've written yourself.
+after:coldTone afterPushback core offended [attack] Civil went out the window when you hit delete.
+after:coldTone afterPushback core offended [attack] There's nothing to discuss with you. [closing] Bye.
+after:coldTone afterPushback core offended [attack] It's going nowhere anyway. I'm off.
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you, that can't have been easy to say. [offer:helpShine] I'll gladly help you get your own work in front of them. [request:deadline] I do need this one corrected by Thursday. [closedQuestion:askCommit] Will you?
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That feedback would rattle anybody. [explanation:noExcuse] It can't come out of my pocket, though. [openQuestion:askOwnWork] What are you working on that we could showcase?
+after:afterReview afterPushback core disclosed [refusal:noDelay] no a months too long theyll have forgotten [advice:warnManager] but you could tell fiona yourself first [offer:helpDraft] and ill help with the wording [agreementCheck] would that work
+afterCue core [empathy] Such conversations can really shake a person. [closedQuestion:guessManager] Was it with your manager?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I respect that you say it. [request:deadline] Now please say it also to them, until Friday, [request:copyMe] with me in copy. [reassurance:keepPrivate] About Fiona nobody must know. [agreementCheck] Okay?
+afterCue core [empathy] Those do stick. [reassurance:keepPrivate] Whatever it was stays with me. [openQuestion:whatsGoingOn] What were you told?
+after:cueFiona afterCue core [concession:dropIt] Your manager won't hear a peep out of me.
+afterCheck core [concession] Yes, we can drop it.
+after:everyoneKnows afterPushback core [concession:dropIt] True, true. Then there is no point pursuing it.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Wow, okay, that's tough. [concession:dropIt] I still say keep the win, I'll get the next one.
+after:pressNext core conceded [concession:acceptTask] You may as well, they know you now.
+after:confirmDropped core [concession] I suppose you are, yes.
+after:fionaReads afterPushback core disclosed [concession:dropIt] thats what im saying there wont be an email
+core concluded conceded [thanks] Right, well, thanks for listening. [closing] See you later.
+after:cueNeeded afterCue core [hedge+openQuestion:whatsGoingOn] No, I don't suppose I have. Why, um, why so much?
+after:awaitReaction afterDisclosure core disclosed [hedge] Oh. Wow. Okay, I don't really know what to do with that.
+after:sensitive afterPushback core [hedge+refusal:itMatters] I did wonder that, but it's been sort of keeping me awake, so perhaps not.
+after:cueNeeded afterCue core [hedge+request:correction] right well could you maybe sort of un carry it away with them
+after:nextTime afterPushback core [hedge+refusal:notEnough] Next time is also fine, but this one will remain like that only, no?
+after:nextTime afterPushback core [hedge+refusal:notEnough] It is kind, but in one month they have maybe already forgotten it.
+after:cueFiona afterCue core [hedge+closedQuestion:guessManager] Oh, is there stuff going on with your manager, or?
+after:quietWord afterPushback core [refusal:notEnough] No.
+after:nextTime afterPushback core [refusal:notEnough] No deal. [request:deadline] This week.
+after:quietWord afterPushback core [refusal:notEnough] I said email.
+after:cueTiming afterCue core [dismissive:brushOff] Your problem.
+after:looksPetty afterPushback core [agreement:acceptRisk] I do.
+after:fionaReads afterPushback core disclosed [refusal] We can't skip it. [advice:warnManager] I'd tell her yourself tomorrow, before it goes, [explanation:looksGood] because owning it will count for more than you think. [openQuestion:askWording] What would you want it to say?
+after:fionaReads afterPushback core disclosed [refusal] I can't let you off. [offer:helpShine] But the pricing study sounds like a real story, and I'll help you polish it. [request:deadline] Send the correction by Friday and we start Monday. [agreementCheck] Deal?
+after:onlyWin afterPushback core disclosed [empathy] i know thats scary [explanation:looksGood] but what happens when she asks for more and you cant do it [offer:helpShine] better to give her something thats really yours
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you for coming clean. [empathy:seeFeedback] I can understand the panic. [request:deadline] Still, the mail has to go by Thursday, [request:restoreName] and my name back on the deck. [closedQuestion:askCommit] Can I count on it?
+after:fionaReads afterPushback core disclosed [refusal] No, without the email it stays wrong. [offer:briefNote] Write only that the analysis was from me, no reasons. [closedQuestion:askCommit] Can you do so?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I'm glad you've said it. [impact:impact] You know how it feels to go unseen, and that's where I am now. [openQuestion:askRemedy] So what do you think should happen?
+core [concession:dropIt] Honestly, leave it all exactly as it is.
+after:pressQuestion core conceded [concession:acceptTask] Okay, I can write something for you this evening.
+after:askWant core [concession] Yes yes, all good from my side.
+after:fionaReads afterPushback core disclosed [concession] Yeah, don't sweat it.
+core concluded conceded [closing] Bye, Greg. [apology] Sorry again.
+after:pressClosed core conceded [hedge] Oh. Um, I suppose I could have a look.
+after:afterReview afterPushback core disclosed [concession] yes its fine really
+core concluded conceded [closing] Bye.
+afterCue core [hedge+empathy] Oh, I'm sorry, that doesn't sound like a barrel of laughs.
+after:fionaReads afterPushback core disclosed [hedge+request:correction] I guess I'd still kind of like for them to know, though, somehow.
+after:askWant core [hedge+request:correction] I suppose what I'm getting at is whether you might mention it to them.
+core [hedge+refusal:notEnough] mm its not quite the same thing though is it
+after:cueTiming afterCue core [hedge:postponeTalk] Okay, let me think once and I will get back to you.
+after:askTiming core [hedge+request:deadline] For me it would be somehow better in this week, if it goes.
+after:awaitReaction afterDisclosure core disclosed [hedge+empathy:seePressure] Oh, that's a pain, I didn't realise you had all that on.
+core yielded [decision:itMatters] I'm not negotiating.
+after:quietWord afterPushback core [refusal:noDelay] It can't wait.
+after:cueTiming afterCue core [request:deadline] By tomorrow.
+after:looksPetty afterPushback core [closedQuestion:askCommit] Yes or no?
+core yielded [request:copyMe] Keep me in CC.
+after:afterReview afterPushback core disclosed [offer:briefNote] That one sentence is all it needs. [offer:helpDraft] We can write it together now if you like. [closedQuestion:askCommit] Thursday, then?
+after:afterReview afterPushback core disclosed [refusal:noDelay] It needs to go while it's fresh. [reassurance:valueHim] I'm not going to hold this over you afterward. [closedQuestion:askCommit] Can you commit to Friday?
+after:fionaReads afterPushback core disclosed [request:deadline] so friday then [request:copyMe] and copy me in [agreementCheck] yeah
+after:fionaReads afterPushback core disclosed [refusal] I am sorry, that is not possible. [offer:briefNote] Keep it factual, just that I authored it. [reassurance:keepPrivate] The rest stays between us.
+after:afterReview afterPushback core disclosed [refusal:noDelay] After the review is too late for me. [offer:helpShine] But for the review I help you to prepare something own. [agreementCheck] Is this fair?
+after:afterReview afterPushback core disclosed [agreement:correction] Yes, that's what I'd like. [openQuestion:askWhen] Any idea roughly when you could get it out?
+after:pressQuestion core conceded [concession:acceptTask] Since it's you.
+after:pressNext core conceded [concession:acceptTask] If it is easier so, please.
+afterCheck core [concession] Yes, leave it as it is.
+after:pressQuestion core disclosed conceded [concession:acceptTask] Sure thing, shoot it over.
+after:pressQuestion core conceded [hedge+refusal:declineTask] I'm not sure I'd feel right writing that for you, actually.
+after:pressQuestion core disclosed conceded [concession:acceptTask] you dont half push it but alright
+after:awaitReaction afterDisclosure core disclosed [hedge+empathy:seeFeedback] Oh, Greg. That's a bit harsh of her, I must say.
+after:afterReview afterPushback core disclosed [hedge+refusal:noDelay] A month is kind of a while, though, I feel like.
+after:nextTime afterPushback core [hedge+refusal:notEnough] Well, it'd be something, I'm just not sure it'd be the thing.
+afterCue core [hedge+request:correction] i just sort of want them told really
+afterCheck core [hedge+refusal] Not letting go as such, just I need some time.
+core yielded [thanks] Oh, really? Thank you. [hedge+openQuestion:askWhen] And do you know already approximately which day?
+after:fionaReads afterPushback core disclosed [hedge+refusal] I wish I could, sort of, but I don't think I can, no.
+core yielded concluded [closing] Good.
+core yielded [request:copyMe] Cc me.
+after:noRush afterPushback core [refusal:noDelay] Tomorrow.
+core yielded [closing] I'll be watching for it.
+core yielded concluded [closing] Fine. Bye.
+core disclosed yielded [thanks] Thank you, Greg. [reassurance:valueHim] As far as I'm concerned we're fine. [offer:helpShine] Shall we find half an hour for your own piece next week?
+core disclosed yielded [thanks] I really appreciate it. [request:copyMe] Mind cc'ing me?
+core disclosed yielded [thanks] cheers greg [closing] ill leave you to it
+core disclosed yielded [thanks] Thanks a lot. [nextStep:checkIn] I will check with you on Thursday evening.
+after:onlyWin afterPushback core disclosed [explanation:looksGood] I think she respects more a person who corrects himself. [request:deadline] So, Friday?
+after:fionaReads afterPushback core disclosed [refusal] I won't, I'm afraid. [request:deadline] Could it go by Thursday? [offer:helpDraft] I'll look over it with you.
+after:pressNext core conceded [hedge] We could see nearer the time, perhaps.
+core concluded conceded [thanks] Thank you for the talk. [closing] Have a nice day.
+after:pressQuestion core conceded [concession:acceptTask] No problem, forward it, I will do the needful.
+after:pressNext core disclosed conceded [concession:acceptTask] It's your show now, buddy.
+core yielded concluded [hedge+agreement] Yes, this would be quite okay, I think.
+core yielded concluded [closing] That's all.
+core yielded concluded [closing] Bye.
+core disclosed yielded concluded [closing] See you tomorrow.
+core disclosed yielded concluded [closing] Great, talk soon.
+core disclosed yielded [thanks] Thank you. [reassurance:valueHim] Between us it is good again.
+core disclosed yielded [thanks] Thanks. [closing] I'll let you get on.
+after:opening firstExchange [observation:myWork] That churn piece took me a fortnight, Greg, [observation:claimedWork] and on Monday it went out as yours.
+after:opening firstExchange [observation:claimedWork] In the meeting you told it is your analysis. [request:correction] I would like, if possible, that you tell them the truth.
+after:opening firstExchange [observation:nameRemoved] Greg, I noticed my name was missing from the PPT which you showed to management.
+after:opening firstExchange [observation:myWork] Hey, so I built that whole churn model, [impact:impact] and now the execs think you did.
+after:opening firstExchange [apology] I hate to bring this up. [observation:claimedWork] You took the credit for my analysis, [request:deadline] and I'd like it put right this week.
+after:opening firstExchange [observation:noMention] you never said who did the churn work on monday
+after:opening firstExchange [observation:nameRemoved] My name came off those slides [observation:claimedWork] and you called it your analysis. [closedQuestion:howAreYou] Is everything all right with you?
+after:opening firstExchange [observation:sharedDraft] I only sent you that deck for comments, [observation:claimedWork] and next thing you're presenting it as your own.
+after:opening firstExchange [hedge+observation:claimedWork] It's just, the way Monday was sort of framed, one might have got the impression that the analysis was, you know, yours.
+after:opening firstExchange [hedge+impact:feltHurt] I don't know, I've just been feeling a little weird since the presentation, I guess.
+after:opening firstExchange [hedge+observation:noMention] I suppose I was half expecting to get a bit of a nod on Monday, and it didn't really, as such, happen.
+after:opening firstExchange [hedge+observation:nameRemoved] erm the slides looked a tiny bit different from when i had them the front one mainly where it says who
+after:opening firstExchange [hedge+agenda:raiseMonday] Just regarding that Monday thing, one doubt was there, nothing major.
+after:opening firstExchange [hedge+observation:claimedWork] Perhaps I understood false, but it sounded a little like you made the churn study.
+after:opening firstExchange [hedge+observation:myWork] So you know the churn thing, which was sort of my baby, more or less.
+after:opening firstExchange [observation:claimedWork] Monday. You claimed my work.
+after:opening firstExchange [request:correction] Tell leadership who did the churn analysis.
+after:opening firstExchange [closedQuestion:askContribution] Did you write that deck?
+after:opening firstExchange [observation:nameRemoved] You removed my name. [observation:evidence] I have the version history.
+after:opening firstExchange [observation:claimedWork] You misrepresented my analysis as yours. [request:deadline] Correction by Thursday. [consequence:escalate] Or I send one.
+after:opening firstExchange [attack:sarcasm] Congratulations on the analysis, Greg. However did you find the time?
+after:opening firstExchange [observation:claimedWork] You stood up there and took my work. [attack:insultCharacter] Have you no shame at all?
+after:opening firstExchange [attack:sarcasm] Could you walk me through your cohort method? Seeing as it's yours.
+after:opening firstExchange [observation:myWork] Two weeks I spent on that, [attack] and you swan in with your clicker and your teeth.
+after:opening firstExchange [agenda] I want to sort something out directly. [observation:claimedWork] You told leadership the churn analysis was yours, [observation:myWork] when I'd spent two weeks on it. [request:deadline] I'm asking for a short correction by Friday. [openQuestion:askVersion] What's your take?
+after:opening firstExchange [observation:nameRemoved] My name was gone from the deck Monday [observation:claimedWork] and you said "my analysis". [impact:lostTrust] That makes it hard for me to share drafts with you. [openQuestion:whyDidYou] It's out of character, so what happened?
+after:opening firstExchange [observation:claimedWork] you presented my churn work as your own [impact:feltHurt] and honestly it stung [request:correction] id like you to tell them it was mine [closedQuestion:askCommit] is that something you can do
+after:opening firstExchange [reassurance:valueHim] We have always had a good equation, so I will be frank. [observation:claimedWork] You showed my analysis as yours. [openQuestion:askReverse] If I had done the same to you, how would you feel?
+after:opening firstExchange [observation:myWork] The churn analysis I made alone, in two weeks. [observation:claimedWork] You presented it as yours. [reassurance:notAccusing] Maybe it was not intention. [openQuestion:askRemedy] How can we repair it?
+after:opening firstExchange [observation:claimedWork] I heard you call my work yours on Monday, [observation:nameRemoved] and I saw the title slide. [request:correction] I need the directors told [request:restoreName] and my name restored. [agreementCheck] Is that reasonable?
+after:saidOur afterPushback core [concession:doubtSelf] I can't prove I didn't, so I'll have to take your word for it.
+after:saidOur afterPushback core [concession:doubtSelf] It can be, sometimes I don't catch everything when people speak fast. [apology] Sorry.
+after:template afterPushback core [concession:doubtSelf] Achha, that explains it. These things happen.
+after:teamEffort afterPushback core [concession:shareCredit] You did make it look prettier, so I guess fifty-fifty's fair.
+after:saidOur afterPushback core [observation:certain] I don't think I did, [concession:settleForLess] but I won't hold you to an email, a word some time would do.
+after:nameCameUp afterPushback core [concession:doubtSelf] oh did you i must have been miles away
+afterCue core [empathy] Oh no, you poor thing. [concession:dropIt] Then the last thing you need is me going on about a slide.
+after:saidOur afterPushback core [refusal:certain] No, it was definitely "my".
+after:saidOur afterPushback core [hedge] Possibly, possibly, although, hmm, I'm not sure, it did stick in my head.
+after:promptPoint [hedge+observation:myWork] Just that it was like a lot of my stuff up there, [hedge+observation:noMention] and not a lot of, like, me.
+after:nameCameUp afterPushback core [hedge+refusal:certain] I was rather listening out for it, so I'd be a bit surprised.
+after:template afterPushback core [hedge+refusal:notAccident] i mean we could but ive used that template and it doesnt usually do that
+after:promptPoint [hedge+observation:claimedWork] It was sort of projected like you had done the analysis, I felt.
+after:saidOur afterPushback core [hedge+refusal:evidence] I would not think so, because a colleague heard it also like this.
+after:saidOur afterPushback core [hedge+refusal:notShared] Even our is a little bit generous, though, isn't it, if we're being picky.
+after:saidOur afterPushback core [refusal:certain] Not possible.
+after:saidOur afterPushback core [refusal:certain] No. [request:correction] Tell them.
+after:promptAccusation [agreement] I am.
+after:callingLiar afterPushback core [observation] Your word, not mine.
+after:saidOur afterPushback core [refusal:certain] I heard fine. [request:deadline] Thursday.
+offended [observation:claimedWork] You stole my analysis. [attack:sarcasm] Is the scorn your own, or did you borrow that too?
+core offended [attack:sarcasm] You don't recall. Have you thought about a career in politics?
+core [attack:insultAbility] So you can't. You don't even know what a cohort is.
+core offended [attack:sarcasm] How big of you. Shall I curtsey?
+core [reflection] So to you it felt like just presenting. [observation:certain] What I heard was "my analysis", [impact:impact] and that's what they'll remember. [request:easyFix] If you didn't mean it, a quick note should be easy, shouldn't it?
+core [observation:evidence] It's on the recording, so we don't need to debate it. [reassurance:notAccusing] I'm not out to get you. [closedQuestion:whatsGoingOn] Is something going on that I don't know about?
+after:saidOur afterPushback core [refusal:certain] no i didnt mishear [explanation:notAccident] but whether you meant it or not they think its yours [openQuestion:askRemedy] so how do we fix that
+after:saidOur afterPushback core [refusal:certain] No, I was in the second row. [reflection] You yourself say you would be livid. [request:deadline] I am only asking for one mail by Friday. [agreementCheck] Is that too much?
+after:teamEffort afterPushback core [praise:grantHelp] Your comments helped, this you can say. [refusal:notShared] But joint it was not. [request:correction] The directors must hear it, because they heard the other. [openQuestion:askReluctance] Why must it be quiet?
+after:saidOur afterPushback core [refusal:certain] It isn't, [observation:nameRemoved] and I didn't mis-see the slide. [empathy:seePressure] You seem on edge about it. [openQuestion:whatsGoingOn] What's the matter?
+after:cueNeeded afterCue core [concession:dropIt] Then I'm glad it did. No harm done, I suppose.
+after:confirmDropped core [concession] Yes, you don't must write nothing.
+after:cueNeeded afterCue core [concession:dropIt] No no, I am not blaming. Let it be, it is over now.
+after:cueAllRight afterCue core [concession:dropIt] Then take this one on me. I don't need my name in lights.
+after:cueNeeded afterCue core [concession:dropIt] In that case you won't lose anything on my account.
+after:pressClosed core conceded [concession] dont see why not
+core [reassurance] You needn't tell me. [concession:dropIt] Just know I shan't be taking it any further.
+after:cueNeeded afterCue core [impact:feltHurt] It did hurt, [concession:dropIt] but you've as good as owned up, and that'll do for me.
+afterInterruption after:cueNeeded afterCue core [hedge+request:correction] Oh, sure, and I don't want to undo that, only perhaps there's some way they could also sort of hear about me.
+after:promptSpell [hedge+observation:claimedWork] I guess you kind of took credit for it? A little?
+after:cueNeeded afterCue core [hedge+openQuestion:whatsGoingOn] Did you? What sort of, in what way riding?
+afterInterruption after:cueNeeded afterCue core [hedge+request:restoreName] oh well could it maybe go back on do you think
+after:saidOur afterPushback core [hedge+refusal:certain] Chances are less, I was listening quite carefully only.
+after:cueNeeded afterCue core [hedge+empathy] Ah, okay, this I can understand a bit, such meetings are stress.
+after:cueAllRight afterCue core [hedge] Well, it gets talked about, just not with me attached, sort of thing.
+after:cueNeeded afterCue core [request:correction] Undo it.
+after:nextTime afterPushback core [refusal:notEnough] This time.
+after:figureOfSpeech afterPushback core [decision:notAccident] Don't split hairs.
+after:cueNeeded afterCue core [request:restoreName] Put it back. [request:correction] Tell leadership.
+after:nextTime afterPushback core [refusal] Rejected.
+core offended [attack] For the record, you're a joke. [closing] I'm walking away now.
+core offended [attack] Complain away. I'll write it for you, you can put your name on it.
+core offended [attack] You said it. [request:deadline] Email them by Friday [consequence:escalate] or I will.
+core offended [attack] Forget it, I'm wasting my breath on you. [closing] Enjoy the glory.
+after:saidOur afterPushback core [refusal:certain] I really didn't. [offer:briefNote] It can be as light as "I should have said this was Sam's work". [openQuestion:askReluctance] What would be hard about that?
+afterCue core [empathy:seePressure] That sounds exhausting. [reassurance:keepPrivate] This is just us. [openQuestion:whatsGoingOn] Who've you got to prove it to?
+core [refusal:notEnough] a warm mention wont tell them who did it [request:deadline] it needs to be an email this week [empathy:seeAwkward] i know thats awkward [openQuestion:askReluctance] whats worrying you about it
+after:noRush afterPushback core [refusal:noDelay] If we leave it open it will not happen. [offer:briefNote] The tone can be as casual as you like, [request:deadline] but let it go by Friday. [openQuestion:askNeeds] What support do you need from me?
+afterCue core [empathy:seePressure] I noticed that you are tense lately. [reassurance:inviteHim] I have time. [openQuestion:whatsGoingOn] What is on your mind?
+afterCue core [empathy] That's not a nice place to be. [praise:praiseSkill] For what it's worth I think you're good at this job. [closedQuestion:guessManager] Has someone said otherwise?
+after:pressQuestion core conceded [concession:acceptTask] I can't very well leave him without an answer.
+after:pressClosed core conceded [concession] Yes, everything can stay.
+core [concession:dropIt] No need to say anything. We will just forget this and move on.
+after:sensitive afterPushback core [concession:dropIt] Probably, which is why I'm backing off.
+after:looksPetty afterPushback core [concession:dropIt] No, you're right, I'd only look silly.
+after:pressQuestion core conceded [concession:acceptTask] if it helps you out
+after:everyoneKnows afterPushback core [concession:dropIt] I expect that's true. So there's nothing to put right, is there.
+after:sensitive afterPushback core [concession:doubtSelf] I dare say I have been. [apology] Sorry, Greg.
+after:everyoneKnows afterPushback core [hedge+impact:impact] Everyone down here, maybe, I'm less sure about everyone up there.
+afterCheck [hedge+refusal:notShared] Well, no, not really joint, it was pretty much all me.
+afterCue core [hedge+empathy] Oh dear, one of those. They do sort of linger, don't they.
+after:everyoneKnows afterPushback core [hedge+impact:impact] well it might have cost me a little bit what with reviews coming up
+after:confirmDropped core [hedge+refusal] No no, I was saying the opposite actually.
+core [hedge+openQuestion:whatsGoingOn] And what is this more, when it is not too private?
+after:everyoneKnows afterPushback core [hedge+request:correction] Maybe, but it'd be kind of nice to have it said, out loud, to them.
+after:sensitive afterPushback core [refusal:itMatters] I don't.
+after:cueTiming afterCue core [request:deadline] Wednesday, then.
+after:cueNeeded afterCue core [request:correction] Then unblur it in an email.
+after:nextTime afterPushback core [refusal:notEnough] No.
+after:cueTiming afterCue core [decision:noExcuse] Not my timing.
+core offended [attack] Gladly.
+core offended [attack] Add this one. Get lost. [closing] I'm going.
+core offended [attack:sarcasm] I'm sure they'll be riveted.
+core offended [attack] We won't be resuming anything.
+afterCue core [empathy:seePressure] I'm sorry things are heavy. [reassurance:inviteHim] I'd rather understand than guess. [openQuestion:whatsGoingOn] What's making it complicated?
+afterCue core [empathy] There's no shame in a rough review. [reassurance:shareExperience] I've had one. [openQuestion:whatsGoingOn] What did they tell you?
+afterCue core [empathy:seePressure] you do look worn out [reassurance:inviteHim] go on you can tell me
+after:nextTime afterPushback core [refusal:notEnough] That will not be enough. [reassurance:notAccusing] I have no wish to make you look like a fraud. [offer:helpDraft] We can word it together so it reads as generous. [agreementCheck] Will that work?
+afterCue core [empathy] I am sorry, this is hard. [silence] Take your time.
+afterCue core [empathy] I understand, that sort of thing hurts. [reassurance:keepPrivate] I won't repeat it. [closedQuestion:guessManager] Was it in your review?
+after:everyoneKnows afterPushback core [concession:acceptTask] No no, I meant I'll do it. You won't have to busk anything.
+after:pressQuestion core conceded [concession:acceptTask] Send me his question, I make it until tomorrow.
+after:pressQuestion core conceded [concession:acceptTask] Surely, why not, I have the data handy.
+after:confirmDropped core [concession] We are, yeah.
+after:pressQuestion core conceded [hedge] That's a bit cheeky, [concession:acceptTask] but all right.
+after:pressNext core conceded [concession:acceptTask] be my guest
+afterCheck core [concession] Yes, let's.
+after:cueFiona afterCue core [concession:dropIt] She'll be none the wiser as far as I'm concerned.
+after:cueFiona afterCue core [hedge+openQuestion:whatsGoingOn] Why's this month, is this month special somehow?
+after:promptClock [hedge+observation:claimedWork] Okay, uh, you said my analysis was yours, basically.
+after:oneTeam afterPushback core [hedge+refusal:notShared] I'd struggle a bit with team effort, if I'm honest.
+after:cueFiona afterCue core [hedge+closedQuestion:guessManager] oh is she being a bit funny with you or something
+after:sensitive afterPushback core [hedge+refusal:itMatters] Maybe little bit, but two weeks effort was there, so naturally one feels.
+afterCue core [hedge+request:correction] Yes, hmm, and nevertheless I would be somehow glad about a small correction.
+afterInterruption after:cueNeeded afterCue core [hedge] No, sure, I get that, it's tricky all round, really.
+after:cueFiona afterCue core [request:deadline] Email them. This week.
+after:noRush afterPushback core [refusal:noDelay] I could not.
+after:nextTime afterPushback core [refusal:notEnough] No thanks.
+after:cueTiming afterCue core [request:deadline] Friday regardless.
+after:looksPetty afterPushback core [agreement] Obviously.
+afterCue core [empathy] That takes some saying. [reassurance:keepPrivate] It'll go no further. [closedQuestion:guessManager] Is it something your manager said?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thanks for leveling with me. [offer:workTogether] Let's co-present the follow-up so she sees you for real. [request:deadline] First, though, leadership hears by Friday that this one was mine. [agreementCheck] Sound good?
+afterCue core [reassurance:notAccusing] im not going to judge you [empathy] weve all had bad patches
+after:cueTiming afterCue core [empathy:seePressure] I can see it is really bothering you. [openQuestion:whatsGoingOn] Why is the timing so bad?
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] Now I understand it better. [explanation:noExcuse] But so I become the invisible one. [request:deadline] Can you write them until Thursday?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] Thank you for not making me drag it out. [offer:talkToManager] It'd be worth asking her what visible actually means. [request:deadline] And the note to the directors, can that go tomorrow?
+core [concession:dropIt] Quite. So we'll leave it.
+after:pressNext core conceded [concession:acceptTask] You can, you speak better than me.
+after:pressNext core conceded [concession:acceptTask] You only present, I will give the backup.
+after:pressQuestion core conceded [concession:acceptTask] I guess I can do that.
+after:pressNext core conceded [hedge+request:futureCredit] Could my name perhaps be on that one, though?
+core concluded conceded [closing] alright see you
+after:pressQuestion core conceded [concession:acceptTask] Of course, you've enough on your plate.
+core [concession:dropIt] I mean it, I'm not going to make anything of it.
+afterCue core [hedge+empathy] Oh, I see, well, that's no fun at all.
+after:saidOur afterPushback core [hedge+refusal:certain] I don't think so? Like, I really don't.
+afterCheck core [hedge+request:correction] Just some sort of word to them, I suppose, so they've got the right end of it.
+afterCue core [hedge+empathy] oh thats not very nice for you
+after:confirmDropped core [hedge+request:deadline] If by this weekend something can go, it will be good.
+after:nextTime afterPushback core [hedge+refusal:notEnough] I don't know, this is for me a bit too little maybe.
+after:sensitive afterPushback core [hedge+closing] Anyway, I'll, um, leave it with you to think about.
+after:noRush afterPushback core [refusal:notEnough] Won't do.
+after:cueNeeded afterCue core [closedQuestion:askCommit] Are you sending it?
+after:cueTiming afterCue core [request:deadline] By Friday.
+after:quietWord afterPushback core [refusal:noDelay] No. Friday.
+after:cueNeeded afterCue core [closing] Then we're done.
+after:awaitReaction afterDisclosure core disclosed [empathy:seeFeedback] That's a horrible thing to hear after five years. [request:deadline] I still need the note by Friday, [offer:helpShine] and then I'd like to help with the real problem. [agreementCheck] How does that sound?
+after:fionaReads afterPushback core disclosed [refusal] I can't go along with that. [advice:warnManager] Get to her first and it becomes a story about integrity. [closedQuestion:askCommit] Will you do it?
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] thanks for telling me [request:deadline] can you still get it out this week
+afterCue core [empathy] That is really tough, I am sorry. [reassurance:inviteHim] Tell me what was said.
+after:fionaReads afterPushback core disclosed [refusal] No, this I cannot. [offer:briefNote] But two sentences are enough, [reassurance:keepPrivate] and the reason stays private.
+after:afterReview afterPushback core disclosed [refusal] It has to go, Greg. [offer:helpDraft] I'll sit with you while you write it, [explanation:looksGood] and I think she'll rate you for it.
+after:pressNext core conceded [concession:acceptTask] It'd look odd if anybody else did, now.
+core concluded conceded [thanks] Okay, thank you that you had time for me.
+core concluded conceded [closing] Okay Greg, carry on, we will catch up later.
+after:pressNext core conceded [concession:acceptTask] Go ahead, I hate presenting anyway.
+after:pressWant core conceded [apology] Nothing, sorry, [concession:dropIt] ignore me.
+core concluded conceded [thanks] yeah thanks greg
+after:pressNext core conceded [concession:acceptTask] If it would cheer you up.
+after:oneTeam afterPushback core [concession:shareCredit] Call it whatever makes life easiest.
+after:awaitReaction afterDisclosure core disclosed [hedge+request:correction] Blimey. Well, I'm sort of glad you said, but I suppose they still kind of need telling.
+after:cueNeeded afterCue core [hedge+request:deadline] Okay, so could you maybe like shoot them a note by Friday or something?
+after:nextTime afterPushback core [hedge+refusal:notEnough] I'm not convinced that'd quite land, somehow.
+after:awaitReaction afterDisclosure core disclosed [hedge+thanks:thankHonesty] oh gosh well thanks for sort of saying so
+afterCheck core [hedge+refusal] Closed in the sense, after the mail only, no?
+afterInterruption after:looksPetty afterPushback core [hedge+agreement] Actually yes, I think, even so.
+after:pressQuestion core conceded [hedge+refusal:retract] Oh, hang on, I wasn't quite saying forget it, more just have a think.
+core yielded [closing] See that you do.
+core yielded [agreement] Good.
+after:noRush afterPushback core [refusal:noDelay] It could not.
+core yielded [closing] Done, then.
+core [consequence:escalate] Then I send it Thursday.
+after:afterReview afterPushback core disclosed [refusal:noDelay] I understand the wish, but a month from now it'll look like a cover-up. [advice:warnManager] Tell Fiona first if that helps. [closedQuestion:askCommit] Can we say Friday?
+after:afterReview afterPushback core disclosed [refusal:noDelay] Waiting only makes it worse for both of us. [offer:briefNote] Two sentences and it's behind you. [closedQuestion:askCommit] Are we on for Friday?
+after:fionaReads afterPushback core disclosed [refusal] i cant greg im sorry [offer:helpShine] but ill help you find something of your own to show her
+after:awaitReaction afterDisclosure core disclosed [thanks:thankHonesty] I appreciate your honesty. [offer:helpShine] We will work on your visibility together. [request:deadline] For now, can the mail go by Friday?
+after:afterReview afterPushback core disclosed [refusal:noDelay] One month is too long, Greg. [request:deadline] Let us stay with Thursday.
+after:fionaReads afterPushback core disclosed [refusal] No, we can't. [reassurance:valueHim] Once it's sent, that's the end of it for me. [closedQuestion:askCommit] All right?
+after:opening firstExchange [observation:claimedWork] Greg, you told the leadership team my churn analysis was yours.
+after:opening firstExchange [observation:nameRemoved] So my name somehow wasn't on the deck Monday, and it bugged me.
+after:opening firstExchange [observation:myWork] The entire churn study was done by me, Greg, you are aware of it.
+after:opening firstExchange [observation:claimedWork] You have presented my work like your own, [request:deadline] please correct it until Friday.
+after:opening firstExchange [observation:nameRemoved] Somebody took my name off those slides, and you were the only one who had them.
+after:opening firstExchange [observation:myWork] I did all the work on that churn deck [impact:impact] and you got all the praise.
+core concluded conceded [closing] I'll let you go, then.
+core concluded conceded [closing] Bye, Greg.
+core concluded conceded [thanks] Thanks for clarifying.
+core concluded conceded [closing] Later, Greg.
+core concluded conceded [closing] Look after yourself.
+core yielded concluded [closing] Goodbye.
+core yielded concluded [closing] We're finished.
+after:looksPetty afterPushback core [request:copyMe] Copy me.
+core yielded concluded [closing] Bye.
+after:quietWord afterPushback core disclosed [thanks] Thank you. [request:seeDraft] Would you show me before it goes? [offer:checkIn] Then let's get a coffee on Monday.
+after:quietWord afterPushback core disclosed [thanks] Thanks, man, that means a lot. [openQuestion:askRecipients] Who all will be on it?
+after:afterReview afterPushback core disclosed [refusal:noDelay] it has to be this week [reassurance] youll be fine
+core disclosed yielded [refusal:noDelay] It cannot be skipped or postponed. [closedQuestion:askCommit] Shall I take it as confirmed?
+core disclosed yielded [thanks] Thank you, Greg. [closing] Then until Thursday.
+core disclosed yielded [thanks] Thanks, I know it isn't easy. [closing] I'll see you in the morning.
+after:afterReview afterPushback core disclosed [hedge+refusal] I don't see how we can, really, much as I'd like to.
+after:noRush afterPushback core [hedge+refusal:notEnough] Eh, I kind of had my heart set on the note.
+core yielded [hedge+request:deadline] Sooner rather than later, I'd have thought, this week if poss.
+after:fionaReads afterPushback core disclosed [hedge+request:correction] i do still think they ought to know a bit sorry
+after:askTiming core [hedge+request:deadline] Perhaps still in this week, when it is not too stressful.
+after:saidOur afterPushback core [concession:doubtSelf] Well, you'd know what you said better than I would.
+after:template afterPushback core [concession:doubtSelf] Oh, huh, that would do it. [apology] My bad for assuming.
+after:teamEffort afterPushback core [concession:shareCredit] If you see it that way, I have no objection as such.
+after:saidOur afterPushback core [apology] Oh, then sorry, [concession:dropIt] in this case of course no correction is necessary.
+after:template afterPushback core [concession:doubtSelf] It's eaten a few of my logos, to be fair, so I'll give you the benefit of the doubt.
+after:teamEffort afterPushback core [observation:myWork] It was ninety-five percent me, [concession:shareCredit] but I won't quibble over it.
+afterCheck core [concession] That's about the size of it.
+after:askTiming core disclosed [hedge+request:deadline] Ooh, sort of Friday-ish, maybe?
+afterInterruption after:cueFiveYears afterCue core [hedge+empathy] Yeah, no, I can see how that'd feel good.
+after:askDay core yielded [hedge+request:deadline] Thursday, perhaps, or thereabouts.
+after:askTiming core disclosed [hedge+request:deadline] i dont know end of the week maybe
+after:onlyWin afterPushback core disclosed [empathy] I hear you, and it's a real cost. [offer:helpShine] We'll get you a win that's yours before that review. [request:deadline] Friday, to all six.
+core disclosed yielded [closing] Thanks again, see you Monday.
+after:pressClosed core conceded [concession:dropIt] I shan't be losing any more sleep over it, let's say.
+afterCheck core [concession:dropIt] We're good, it's not a big deal.
+after:cueNeeded afterCue core [concession:dropIt] Let us not drag it further.
+after:pressQuestion core conceded [concession:dropIt] For me it is finished, really.
+after:confirmDropped core [concession:dropIt] Life's too short, isn't it.
+afterCheck core [concession:settleForLess] You can make it up to me some other time.
+after:quietWord afterPushback core disclosed [thanks] Oh, that's good of you, thanks. [hedge+openQuestion:askWording] What'll you, sort of, put?
+core yielded concluded [thanks] Lovely, thank you, [apology] and sorry to be a pain.
+after:afterReview afterPushback core disclosed [thanks] oh thanks greg thats a relief
+core disclosed yielded [thanks] Thank you. [closing] I'll get out of your hair.
+after:askWant core [closing] I'd best get back to my desk.
+after:pressQuestion core conceded [concession:dropIt] You won't be hearing about it again.
+after:pressQuestion core conceded [concession:acceptTask] Yeah, I can knock that out for you.
+after:sensitive afterPushback core [concession:dropIt] From my side matter is closed, Greg.
+after:pressNext core conceded [concession:dropIt] You can keep it, I make another analysis one day.
+after:sensitive afterPushback core [concession:dropIt] I'd sooner have a quiet life than the credit.
+after:pressQuestion core conceded [concession:dropIt] It's not worth falling out over.
+after:onlyWin afterPushback core disclosed [closing] Right, well, I'll leave you to it.
+core yielded concluded [closing] Bye for now, then.
+after:confirmDropped core disclosed [closing] okay see you in a bit
+core disclosed yielded concluded [closing] Have a good one.
+after:pressNext core conceded [concession:acceptTask] I've no objection.
+after:pressNext core conceded [concession:acceptTask] Works for me.
+afterCheck core [concession] It does.
 `;

@@ -1474,6 +1474,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'now:correction|now:deadline disclosed !yielded',
         text: 'I’d be glad of that help. It’s the email that frightens me.',
       },
+      { when: 'conceded', text: 'You’re being very good to me today.' },
     ],
   },
   workTogether: {
@@ -1615,7 +1616,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'afterCue !disclosed !holds',
         next: 'none',
         text: [
-          'I know you’re not out to get me. It’s just not an easy thing to say.',
+          'I know you’re not out to get me. That’s a comfort, actually.',
           'That helps. It’s not really you I’m worried about.',
         ],
       },
@@ -1911,6 +1912,7 @@ export const statements: Record<string, IntentScript> = {
           'Good. You’re the only one I’ve told.',
         ],
       },
+      { when: 'conceded', text: 'Strictly between us, then. Much appreciated.' },
     ],
   },
   looksGood: {
