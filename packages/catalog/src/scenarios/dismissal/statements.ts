@@ -1688,6 +1688,11 @@ export const statements: Record<string, IntentScript> = {
         when: 'after:askPay|after:confirmPay !said:severancePay',
         text: 'I’ll get the figure from the paperwork, then.',
       },
+      {
+        when: 'after:askReference word:bareReference',
+        emotion: 'hurt',
+        text: 'Whatever HR put their name to, then. I’d hoped for a word from you.',
+      },
     ],
   },
   counselling: {
