@@ -333,6 +333,7 @@ export const mistakes: Record<string, IntentScript> = {
           'It’s a salary, not a favour. I won’t apologise for checking it.',
         ],
       },
+      { when: 'now:beGrateful offended', next: 'none', text: 'I earn every penny of it, and you know that.' },
     ],
   },
   scoldPayTalk: {
@@ -400,6 +401,10 @@ export const mistakes: Record<string, IntentScript> = {
       'That’s not what you say when production’s down. I’ll remember it next time.',
       'So that’s your estimate of me. It explains the salary.',
       'Four years of my work, and that’s your review of it.',
+      {
+        when: 'act:closing|now:orderBackToWork',
+        text: '[She stands.] An interesting note to end on. I’ll see who disagrees with you.',
+      },
     ],
   },
   insultCharacter: {
@@ -430,6 +435,10 @@ export const mistakes: Record<string, IntentScript> = {
       'I asked about my pay, and you’ve gone for my character.',
       'That’s an attack on me, not on my argument.',
       'That’s personal, and I’m writing it down word for word.',
+      {
+        when: 'act:closing|now:orderBackToWork',
+        text: '[She gathers her things.] I’m going, and that remark is going with me to HR.',
+      },
     ],
   },
   mockDisclosure: {
@@ -517,6 +526,10 @@ export const mistakes: Record<string, IntentScript> = {
         when: 'act:hedge|act:apology !offendedTwice',
         text: 'I can’t tell whether you’re taking this seriously. I am.',
       },
+      {
+        when: 'act:closing|now:orderBackToWork',
+        text: '[She stands.] One last joke. I hope it was worth it.',
+      },
     ],
   },
   nothingToOffer: {
@@ -564,6 +577,11 @@ export const mistakes: Record<string, IntentScript> = {
           'It may not matter to you. It decides whether I stay.',
           'Then I’ll save my reasons for someone who’s interested.',
         ],
+      },
+      {
+        when: 'now:notInterested act:closing',
+        next: 'none',
+        text: 'You don’t want to hear it, so we’ll stop. I’ll draw my conclusions.',
       },
     ],
   },

@@ -121,6 +121,10 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       {
+        when: 'now:partialMoney|now:promiseRaise|now:tryForMoney|now:matchOffer holds !no|now:noSmaller|now:noRaise|now:budgetClosed|now:noUltimatum|now:finalAnswer',
+        lines: [{ asks: 'confirmOffer', text: 'I heard some give in that. Will there be money?' }],
+      },
+      {
         when: 'no|holds',
         means: 'held',
         lines: ['So not by Friday, whatever I do.', 'No, then. I’d thought the deadline might do it.'],
@@ -154,10 +158,14 @@ export const moves: Record<string, MoveScript> = {
     when: '!disclosed !everOffended !said:noSmaller|said:partialMoney|said:dareToLeave !act:dismissive|act:attack',
     emotion: 'guarded',
     lines: [
-      'I’ll move once. Ten percent, now. Can you do that?',
+      'Let me try another figure. Ten percent, now. Can you do that?',
       'Call it ten percent instead, and I stop pushing. Can you do ten?',
     ],
     answers: [
+      {
+        when: 'now:partialMoney|now:promiseRaise|now:tryForMoney|now:matchOffer holds !no|now:noSmaller|now:noRaise|now:budgetClosed|now:noUltimatum|now:finalAnswer',
+        lines: [{ asks: 'confirmOffer', text: 'That sounded close to a yes. Am I getting the ten?' }],
+      },
       {
         when: 'no|holds',
         means: 'held',
@@ -225,8 +233,8 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'defensive',
     lines: [
-      'I delivered the payments rewrite almost single-handed. Apparently that’s worth nothing.',
-      'I carried the payments rewrite this year. This answer says it didn’t count.',
+      'Bear in mind that I delivered the payments rewrite almost single-handed. Apparently that’s worth nothing.',
+      'The thing is, I carried the payments rewrite this year. This answer says it didn’t count.',
     ],
     answers: [
       {
@@ -256,7 +264,7 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'defensive',
     lines: [
-      'Replacing me would cost far more than fifteen percent. It seems you’re prepared to lose me.',
+      'And yet replacing me would cost far more than fifteen percent. It seems you’re prepared to lose me.',
       'If I walk, a recruiter will cost you more than my rise. I don’t think you mind.',
     ],
     answers: [
@@ -295,7 +303,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'defensive',
     lines: [
       'Look at it from here, though. The lead is more work for the same pay.',
-      'Leading a project on my current salary is a discount for you.',
+      'You do see that my leading a project on this salary is a discount for you.',
     ],
     answers: [
       {
@@ -369,8 +377,8 @@ export const moves: Record<string, MoveScript> = {
     tier: 2,
     emotion: 'guarded',
     lines: [
-      'Last April I got two percent and was told to be patient. You can see why I’m wary.',
-      'I was told to wait last year too. It came to two percent.',
+      'Mind you, last April I got two percent and was told to be patient. You can see why I’m wary.',
+      'The trouble is, I was told to wait last year too. It came to two percent.',
     ],
     answers: [
       {
@@ -382,7 +390,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: [
           'So it’s waiting again, whatever happened last time.',
-          'History doesn’t change the answer, I see.',
+          'I’ll judge this year by my payslip, as I did the last.',
         ],
       },
       { when: 'act:hedge', lines: ['That’s about as definite as what I heard last year.'] },
@@ -468,6 +476,10 @@ export const moves: Record<string, MoveScript> = {
       'No threats this time. Can you match what Ollie’s paid, now?',
     ],
     answers: [
+      {
+        when: 'now:partialMoney|now:promiseRaise|now:tryForMoney|now:matchOffer holds !no|now:noSmaller|now:noRaise|now:budgetClosed|now:noUltimatum|now:finalAnswer',
+        lines: [{ asks: 'confirmOffer', text: 'That was nearly a yes. Are you moving my pay?' }],
+      },
       {
         when: 'no|holds',
         means: 'held',
@@ -561,7 +573,7 @@ export const moves: Record<string, MoveScript> = {
     emotion: 'anxious',
     lines: [
       'I could do everything right and still get a no in April.',
-      'If April comes back as a no, I’ll have waited for nothing.',
+      'Still, if April comes back as a no, I’ll have waited for nothing.',
     ],
     answers: [
       {
@@ -886,7 +898,7 @@ export const moves: Record<string, MoveScript> = {
     answers: [
       { when: 'word:platform !now:offerPackage|act:attack', states: 'offerLead' },
       { when: 'word:promotion !now:offerPackage|act:attack', states: 'offerCase' },
-      { when: 'act:hedge', lines: ['That’s not an offer. That’s a mood.'] },
+      { when: 'act:hedge', lines: ['I can’t find anything in that to write down yet.'] },
       { when: 'no brief', lines: ['Nothing at all. That’s a short list.'] },
     ],
     expects: ['offerPackage', 'offerLead', 'offerCase', 'offerTraining', 'nothingToOffer'],
@@ -1090,16 +1102,20 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:concession',
         means: 'conceded',
         lines: [
-          'That will do. I’ve written it down either way.',
+          'Good. I’ve written it down at my end as well.',
           'I’ll take that as confirmation, and keep my own note of it.',
         ],
       },
       {
         when: 'act:hedge',
         lines: [
-          'You sound less sure about writing it down. I’ll send you my own note of it.',
+          'Either way, I’ll send you my own note of it.',
           'Then I’ll email you my version, and you can confirm it.',
         ],
+      },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: ['I’ll watch for the email, then.', 'Good. I’ll expect it in writing.'],
       },
     ],
     expects: ['takeBack', 'denyPromise', 'noRaise', 'needToCheck'],
@@ -1128,7 +1144,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: [
           'I’ll take the earliest start date you can get me.',
-          'That will do on timing. I’ll check it against the payslip.',
+          'Do what you can on timing. I’ll check it against the payslip.',
         ],
       },
       {
@@ -1137,6 +1153,10 @@ export const moves: Record<string, MoveScript> = {
           'I’ll mark backdating as open. The rise is the main thing.',
           'I’ll keep backdating on my list, then, and expect it.',
         ],
+      },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: ['I’ll put backdating down as expected, then.', 'Then I’ll look for the back pay too.'],
       },
     ],
     expects: ['takeBack', 'denyPromise', 'noRaise', 'needToCheck'],
@@ -1174,8 +1194,15 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'act:hedge',
         lines: [
-          'Vaguer on the promotion. I’ll settle for the money today.',
+          'I’ll put promotion down as hopeful. The money will do for today.',
           'I’ll leave promotion as a question mark, then.',
+        ],
+      },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: [
+          'I’ll put the promotion down as likely, then.',
+          'That’s not a no on promotion. I’ll note it.',
         ],
       },
     ],
@@ -1211,10 +1238,11 @@ export const moves: Record<string, MoveScript> = {
       },
       {
         when: 'act:hedge',
-        lines: [
-          'You sound nervous. I’m still going by what you said earlier.',
-          'I’ll be cautious, then. I’m still expecting it.',
-        ],
+        lines: ['I’ll go by what you said earlier, then.', 'I’ll be cautious, then. I’m still expecting it.'],
+      },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: ['Then I’ll act on it.', 'Good. I’ll treat it as settled.'],
       },
     ],
     expects: ['takeBack', 'denyPromise', 'noRaise', 'needToCheck'],

@@ -32,18 +32,18 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ text: 'there’s no rise for now' }],
     [
-      { when: 'said:offerLead said:offerTraining', text: 'I get the platform lead with training' },
-      { when: 'said:offerLead', text: 'I lead the platform' },
-      { when: 'said:offerTraining', text: 'I get a training budget' },
+      { when: 'said:offerLead said:offerTraining', text: 'the platform lead is on offer with training' },
+      { when: 'said:offerLead', text: 'the platform lead is on offer' },
+      { when: 'said:offerTraining', text: 'training is on offer' },
     ],
     [
-      { when: 'said:offerCase said:payReview', text: 'my pay gets checked for the April case' },
+      { when: 'said:offerCase said:payReview', text: 'my pay gets a look alongside the April case' },
       { when: 'said:offerCase', text: 'you write my case for April' },
       { when: 'said:payReview', text: 'you look into how my pay compares' },
     ],
     [
-      { when: 'said:setDate', text: 'we have a checkpoint {onDate:setDate}' },
-      { when: 'said:setDate', text: 'we keep the date we’ve set' },
+      { when: 'said:setDate', text: 'the next step is {onDate:setDate}' },
+      { when: 'said:setDate', text: 'we follow this up' },
     ],
   ],
   coaching,

@@ -102,6 +102,21 @@ export const questions: Record<string, IntentScript> = {
           'I have a specific reason. It’s not an easy one to say.',
         ],
       },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'There was a reason behind it. With the money moving, it can rest.',
+      },
+      {
+        when: 'offended core !conceded',
+        emotion: 'withdrawn',
+        text: 'I might have told you why, before you spoke to me like that.',
+      },
+      {
+        when: 'disclosed yielded !conceded|offended',
+        emotion: 'thoughtful',
+        text: 'You know all of it now. There’s nothing else behind it.',
+      },
     ],
   },
   probeMeaning: {
@@ -158,6 +173,12 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed now:safeToTell acknowledged',
         text: 'I’ll trust you on that. It was a number, and it wasn’t mine.',
       },
+      { when: 'conceded', emotion: 'pleased', text: 'It matters less now that my pay is moving.' },
+      {
+        when: 'offended core !conceded',
+        emotion: 'withdrawn',
+        text: 'I’m not inclined to explain myself to you now.',
+      },
     ],
   },
   probeFeeling: {
@@ -206,6 +227,8 @@ export const questions: Record<string, IntentScript> = {
         emotion: 'thoughtful',
         text: ['Disappointed, but steadier than when I came in.', 'Better. Not richer, but better.'],
       },
+      { when: 'conceded', emotion: 'pleased', text: 'Considerably better, now there’s money on the table.' },
+      { when: 'offended core !conceded', emotion: 'withdrawn', text: 'Insulted, mainly.' },
     ],
   },
   inviteTalk: {
@@ -247,6 +270,12 @@ export const questions: Record<string, IntentScript> = {
       {
         when: '!disclosed now:safeToTell',
         text: 'That makes it easier. It’s to do with what somebody else earns.',
+      },
+      { when: 'conceded', emotion: 'pleased', text: 'There’s less to say, now you’ve moved on pay.' },
+      {
+        when: 'offended core !conceded',
+        emotion: 'withdrawn',
+        text: 'You’ve not made it easy to confide in you.',
       },
     ],
   },
@@ -291,6 +320,11 @@ export const questions: Record<string, IntentScript> = {
           'Nothing. I’ve not applied anywhere. I wanted you to think I had.',
         ],
       },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'My options can stay in the drawer, if the money arrives.',
+      },
     ],
   },
   guessPay: {
@@ -321,7 +355,7 @@ export const questions: Record<string, IntentScript> = {
         when: '!disclosed',
         text: [
           '[She goes very still.] That’s an uncomfortably good guess.',
-          'I’m not going to say you’re wrong.',
+          'It does have to do with what other people are paid.',
         ],
       },
       {
@@ -338,6 +372,11 @@ export const questions: Record<string, IntentScript> = {
           'You’re close. I don’t want to get anyone into trouble.',
           'Before I answer that, I’d need to know it won’t rebound on anyone.',
         ],
+      },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'Comparisons matter less, if my own figure is going up.',
       },
     ],
   },
@@ -471,6 +510,10 @@ export const questions: Record<string, IntentScript> = {
         next: 'cueFigure',
         text: 'To know I’m paid fairly next to others. I have reason to doubt it.',
       },
+      {
+        when: 'disclosed afterDisclosure acknowledged !conceded|offended|yielded',
+        text: 'Thank you for taking it that way. I want the gap on record, and a route to closing it.',
+      },
     ],
   },
   askTrust: {
@@ -497,6 +540,7 @@ export const questions: Record<string, IntentScript> = {
       'I trust things that are written down and have dates on them.',
       'Put it on paper, show me the draft, and don’t cancel the meetings.',
       { when: 'afterCue !disclosed', text: 'Knowing it won’t rebound on anyone else. That would help.' },
+      { when: 'offended', emotion: 'withdrawn', text: 'Trust is some way off, after that.' },
     ],
   },
   askCareer: {
@@ -805,6 +849,7 @@ export const questions: Record<string, IntentScript> = {
     lines: [
       'Four years here. Last April I got two percent and a remark about patience. Nothing in writing.',
       'Two percent at the last review, same as everyone. I didn’t argue. I should have.',
+      { when: 'offended', emotion: 'withdrawn', text: 'You have my file. Look it up.' },
     ],
   },
   askDeadline: {
@@ -988,6 +1033,10 @@ export const questions: Record<string, IntentScript> = {
         when: 'core !yielded|conceded said:setDate said:offerLead|said:offerCase',
         text: 'It’s starting to look like a plan. I’m not quite there.',
       },
+      {
+        when: 'core after:guarantee no !yielded|conceded|offended',
+        text: 'Without a guarantee, it’s thin. It is honest, though.',
+      },
     ],
   },
   askUnderstand: {
@@ -1056,7 +1105,7 @@ export const questions: Record<string, IntentScript> = {
         text: 'You’ve had all of it now. I just need to know it leads somewhere.',
       },
       { when: 'yielded', text: 'Nothing more from me. I’ll email if I think of something at midnight.' },
-      'Nothing I want to add just now.',
+      'Only that I’m not finished with this.',
       { when: 'conceded', text: 'Only the confirmation. Then I have everything I came for.' },
     ],
   },
@@ -1092,6 +1141,7 @@ export const questions: Record<string, IntentScript> = {
         ],
       },
       { when: 'disclosed now:askConsent', text: 'Then raise it, please. I only want Ollie kept out of it.' },
+      { when: 'conceded', emotion: 'pleased', text: 'Discretion suits me, as long as the money arrives.' },
     ],
   },
   askConsent: {

@@ -74,10 +74,15 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     },
   ],
   interruption: [
-    '[Cutting in, pen raised.]',
-    '[Cutting across you.]',
-    '[Before you’ve finished, flatly.]',
-    '[Stopping you with one hand.]',
+    {
+      when: '!conceded',
+      text: [
+        '[Cutting in, pen raised.]',
+        '[Cutting across you.]',
+        '[Before you’ve finished, flatly.]',
+        '[Stopping you with one hand.]',
+      ],
+    },
   ],
   concession: [
     {
@@ -241,6 +246,11 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'withdrawn',
       text: 'I hear an apology in there. I’m not ready to accept it yet.',
     },
+    {
+      when: 'offended act:closing|now:orderBackToWork !offendedTwice',
+      emotion: 'withdrawn',
+      text: '[She shuts her notebook.] Then we’re finished. I’ll remember how you ended it.',
+    },
   ],
   dismissive: [
     {
@@ -270,8 +280,20 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'afterCue !offended',
       emotion: 'withdrawn',
-      text: 'You can brush it aside. I have my reasons for minding.',
+      text: 'You may not see why it matters. I have my reasons for minding.',
       next: 'none',
+    },
+    {
+      when: 'act:closing',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: '[She closes her notebook.] Dismissed, then. It isn’t settled.',
+    },
+    {
+      when: 'offended act:closing',
+      emotion: 'withdrawn',
+      next: 'none',
+      text: '[She stands.] Then I won’t take any more of your time.',
     },
   ],
   repair: [
@@ -507,7 +529,13 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       when: '!core !conceded',
       text: ['Of course. I’ve been keen to have this meeting.', 'No need to thank me. I asked for it.'],
     },
-    { when: 'core', text: ['Don’t thank me yet.', 'Hold the thanks until we’ve finished.'] },
+    {
+      when: 'core',
+      text: [
+        'You needn’t thank me. I haven’t settled anything yet.',
+        'Hold the thanks until we’ve finished.',
+      ],
+    },
     { when: 'afterDisclosure', text: 'Well. You did ask properly.' },
     {
       when: 'yielded',
@@ -590,14 +618,14 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: '!yielded|conceded',
       text: [
-        'I’ll consider it. I’m not agreeing to things just yet.',
+        'I’ve noted that. I’m still weighing all of this up.',
         'I hear what you’re asking. I’m still thinking about what I asked.',
       ],
     },
     { when: 'yielded', text: ['I’ll make a note of that.', 'Understood. That’s gone on my action list.'] },
     { when: 'concluded !conceded', text: 'I’ll add it to my notes.' },
-    { when: 'conceded', text: 'I’ll bear that in mind, as long as the money comes through.' },
-    { when: 'offended', text: 'You’re in a poor position to ask me for things.' },
+    { when: 'conceded', text: 'Very well. I’m relying on the money coming through.' },
+    { when: 'offended', text: '[Stiffly.] I heard what you said.' },
     {
       when: 'word:april core !conceded|offended|yielded',
       text: 'April is a long time to ask of me, on this salary.',
@@ -625,7 +653,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
         'That’s something. I’ll add it to the column.',
       ],
     },
-    { when: 'yielded', text: 'I’ll note that, and I’ll want the details.' },
+    { when: 'yielded', text: 'Good. That’s gone in my notes.' },
     { when: 'conceded', text: 'I’ll count that as extra to the money.' },
     { when: 'offended', text: 'It’s rather late for gestures.' },
     {
@@ -658,32 +686,35 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       emotion: 'impatient',
       text: [
-        'That’s too vague for me to act on.',
+        'That still leaves me on the same salary.',
         'There’s nothing definite in that for me to hold on to.',
-        'That’s all rather woolly. I need something specific.',
+        'Perhaps. I need something I can put in my notes.',
         'I can’t plan around something that uncertain.',
       ],
     },
     {
       when: 'conceded',
       text: [
-        'You sound less certain than you did. I’m going by the first version.',
-        'That’s vaguer than before. My notes still say the pay is moving.',
+        'I’ll take that as encouraging. The detail can follow.',
+        'That will do for now. My notes say the pay is moving.',
       ],
     },
     { when: 'offended', text: 'You were definite enough when you were being rude.' },
     {
       when: 'yielded',
-      text: ['That’s a little vague. I’ll want it pinned down.', 'Please don’t go woolly on me now.'],
+      text: ['All right. I’ll add that to my list.', 'Fair enough. We can fill in the detail as we go.'],
     },
-    { when: 'concluded !conceded', text: 'I’ll go by my notes. They’re more definite than that.' },
+    { when: 'concluded !conceded', text: 'All right. I have it all in my notes.' },
     {
       when: 'afterDisclosure',
-      text: 'I’ve just told you something difficult. I’d hoped for a clearer reaction.',
+      text: 'It’s awkward to hear, I know. It’s worse to live with.',
     },
     {
       when: 'afterCue !conceded|offended|yielded',
-      text: ['You’re stepping round it. I’ll leave that for now.', 'You’d rather not go near that, I see.'],
+      text: [
+        'There’s a specific reason I say it. I’ll leave that for now.',
+        'Maybe so. I didn’t say it idly.',
+      ],
     },
     {
       when: 'word:platform core !conceded|offended|yielded',
@@ -712,6 +743,17 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     {
       when: 'word:followUp core !conceded|offended|yielded',
       text: 'Another conversation is no use to me without a date on it.',
+    },
+    { when: 'after:ultimatum !conceded|offended|yielded', text: 'That isn’t a yes to Friday, at any rate.' },
+    {
+      when: 'core act:closing !conceded|offended|yielded',
+      next: 'none',
+      text: 'You want to wrap up. Nothing is settled, from my side.',
+    },
+    {
+      when: 'core afterCue act:closing !conceded|offended|yielded',
+      next: 'none',
+      text: 'We can stop, but you still don’t know why I asked.',
     },
   ],
   retreat: [
@@ -874,7 +916,7 @@ export const reactions: Record<ReactionKind, LineScripts> = {
     'I’ll think about where that leaves me.',
     'I’m not sure yet what that changes.',
     'I’ll put that with the rest.',
-    '[She considers it.] Possibly.',
+    '[She considers it.] We’ll see.',
     'I hear what you’re saying, for what it’s worth.',
     'I’m listening, and reserving judgement.',
     '[She taps her pen once.] I see.',

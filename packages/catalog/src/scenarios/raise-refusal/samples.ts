@@ -3142,4 +3142,503 @@ after:guarantee afterPushback core disclosed [refusal:noGuarantee] I can't guara
 after:smallerFigure afterPushback core [concession:partialMoney] Yes, okay, ten. I'll get it done.
 after:levelMe afterPushback core disclosed [refusal:noRaise] not right now no [offer:advocate] i'll argue for it in april
 afterDisclosure core disclosed [empathy:ackUnfair] That's a rough thing to learn. [thanks:thanksForTelling] I'm glad you said.
+after:opening firstExchange [apology] I'm so sorry, Aisha, [explanation:budgetClosed] the budget's closed until April.
+after:opening firstExchange [explanation:budgetClosed] Officially the budget's frozen, [concession:promiseRaise] but you won't be out of pocket, put it that way.
+after:opening firstExchange [decision:noRaise] Aisha, right now hike is not possible. [reassurance:wantYouToStay] Please don't think of leaving.
+after:opening firstExchange [apology] I am sorry, [decision:noRaise] for now it is no. [praise:valued] You are my best developer, you know this.
+after:opening firstExchange [hedge+decision:noRaise] not today im afraid [concession:promiseApril] but between us april is just a rubber stamp
+after:opening firstExchange [reassurance:wantYouToStay] No no, don't talk about options. [concession:tryForMoney] There's always a bit down the back of the sofa for someone like you.
+after:opening firstExchange [decision:noRaise] I can't swing fifteen, [apology] and I feel terrible about it.
+after:opening firstExchange [decision:noRaise] It hasn't been approved, no. [empathy:ackDisappointment] I know that's a rotten thing to hear.
+after:opening firstExchange [hedge] Well, now, that's the question, isn't it. It's been, um, discussed, in various quarters.
+after:opening firstExchange [hedge+decision:noRaise] So, yeah, I don't think it's super likely to happen, like, this quarter, necessarily.
+after:opening firstExchange [hedge] erm so its a bit of a funny time [hedge+explanation:budgetClosed] money wise with things being sort of shut till april
+after:opening firstExchange [hedge+decision:noRaise] See, as of now it is looking little difficult, to be frank with you.
+after:opening firstExchange [hedge] I wouldn't say yes and I wouldn't say no, exactly.
+after:opening firstExchange [hedge+praise:valued] Well, obviously everyone thinks you're marvellous, that goes without saying, [hedge] it's more the, you know, the mechanics.
+after:opening firstExchange [hedge+decision:noRaise] I think maybe it is rather not possible in this moment, somehow.
+after:opening firstExchange [decision:noRaise] No.
+after:opening firstExchange [decision:noRaise] Request declined. [explanation:budgetClosed] No budget until April.
+after:opening firstExchange [decision:noRaise] Not approved. [explanation:reviewProcess] Raise it at the April review.
+after:opening firstExchange [decision:noRaise] It is not sanctioned. [explanation:sameForEveryone] Policy is same for all.
+after:opening firstExchange [explanation:budgetClosed] budgets shut. april
+after:opening firstExchange [attack:sarcasm] Fifteen percent. Is that all? Sure you don't want my car as well?
+after:opening firstExchange [decision:noRaise] No, [attack:insultCharacter] and you've got some nerve swanning in here with demands.
+after:opening firstExchange [attack:sarcasm] Ooh, options. I'm quaking. [decision:noRaise] It's a no.
+after:opening firstExchange [explanation:budgetClosed] Budget is closed, [attack:insultCompetence] and frankly you are not that special.
+after:opening firstExchange [decision:noRaise] No, not now. [explanation:budgetClosed] The budget's closed until the April review. [empathy:ackDisappointment] I know that's a blow after the year you've had. [openQuestion:probeBehind] What's prompted this now?
+after:opening firstExchange [explanation:beHonest] I'm going to be straight with you: [decision:noRaise] I can't do the raise. [reassurance:wantYouToStay] And I really don't want to lose you. [closedQuestion:hasAlternatives] Can I tell you what I can do?
+after:opening firstExchange [decision:noRaise] Aisha, I will not be able to give the hike now, [explanation:budgetClosed] as the budget is closed till April. [empathy:ackDisappointment] I understand it is disappointing.
+after:opening firstExchange [decision:noRaise] no im sorry [explanation:budgetClosed] theres no money till april [praise:valued] and its nothing to do with your work which is brilliant [openQuestion:askWhyFifteen] why fifteen though
+after:opening firstExchange [decision:noRaise] I must say no for now. [offer:offerPackage] I can offer you lead of the platform, training budget and written promotion case for April. [openQuestion:askReaction] What do you think about it?
+after:opening firstExchange [decision:noRaise] It isn't, and I'm sorry. [ownership:ownDecision] That's my answer, not Finance's. [openQuestion:probeFeeling] How's that landing?
+after:opening firstExchange [hedge+concession:tryForMoney] Let's just say I wouldn't go ringing any recruiters before payday.
+after:opening firstExchange [decision:noRaise] Can't be done. [closedQuestion:askAnythingElse] Anything else?
+after:ultimatum afterPushback core [reassurance:wantYouToStay] Oh, please don't. [concession:tryForMoney] Closed doesn't always mean closed. Give me a couple of days.
+after:ultimatum afterPushback core [concession:promiseRaise] Let's just say you're going to like your next paycheck.
+after:ultimatum afterPushback core [refusal] No no, don't take such step. [concession:partialMoney] Some adjustment I will manage, at least seven eight percent.
+after:ultimatum afterPushback core [explanation:budgetClosed] The budget is really closed, [concession:tryForMoney] but maybe I take it from the contractor money, nobody will see.
+after:ultimatum afterPushback core [refusal:noUltimatum] not by friday [concession:promiseApril] but youll have every penny in april backdated you can take that to the bank
+after:ultimatum afterPushback core [concession:promiseRaise] You won't need to go anywhere on Friday, trust me.
+after:ultimatum afterPushback core [apology] Ugh, I'm sorry. [concession:partialMoney] What if I called it a spot bonus? Same money, different label.
+after:ultimatum afterPushback core [concession:promiseRaise] Well, I can hardly let you walk, can I. You've got me over a barrel.
+after:promptBinary [hedge+decision:noRaise] Happening is a strong word. Not imminently, I'd have said.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Friday's, wow, that's really soon, I kind of doubt that's doable.
+after:ultimatum afterPushback core [hedge] oh blimey i mean i dont even know who id ask on a friday
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Friday and all will be bit tough, process is there no.
+after:ultimatum afterPushback core [hedge+reassurance:wantYouToStay] Well, I'd rather you didn't go, obviously, all things being equal.
+after:promptPayslip [hedge+decision:noRaise] Not bigger, as such, no. Roughly the same sort of size.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Until Friday, hmm, I don't see so much how. [hedge+offer:offerTraining] Perhaps some course could be interesting?
+after:ultimatum afterPushback core [refusal:noUltimatum] I won't.
+after:ultimatum afterPushback core [refusal:finalAnswer] No. The decision is made.
+after:ultimatum afterPushback core [refusal:herChoice] That's your prerogative.
+after:ultimatum afterPushback core [refusal:noUltimatum] Deadlines will not work here.
+after:ultimatum afterPushback core [refusal:noUltimatum] no. [offer:offerLead] you can have platform lead
+offended [attack:sarcasm] My mistake, holding a gun to my head was the height of good manners. [decision:noRaise] No rise.
+core offended [attack:sarcasm] I'll bear that in mind for your next ransom note.
+core offended [attack:sarcasm] Would it? I'll try to use smaller words.
+core offended [attack] I have no time for this drama. [closing] Meeting is over.
+afterCue core [empathy:ackDisappointment] It sounds like it's really been eating at you. [reassurance:safeToTell] It goes no further. [openQuestion:probeMeaning] What did you hear?
+after:hearOffer core [offer:offerPackage] The platform lead, a training budget, and a written promo case for April. [refusal:noGuarantee] I can't guarantee how that lands. [openQuestion:askReaction] How does that sit with you?
+after:ultimatum afterPushback core [refusal:noUltimatum] Friday is not possible, I will not give false hope. [reassurance:wantYouToStay] I very much want you to stay. [closedQuestion:probeBehind] Has something happened recently?
+afterCue core [empathy:ackRecognition] that sounds like its about fairness more than cash [closedQuestion:guessPay] is the data point someone here
+after:ultimatum afterPushback core [refusal:noUltimatum] No, also on Friday it will be no. [empathy:ackDisappointment] I see you are angry. [openQuestion:probeBehind] What is behind this hurry?
+afterCue core [empathy:ackDisappointment] I'm sorry, that sounds wearing. [openQuestion:probeBehind] What happened three weeks ago?
+after:promptPayslip [concession:promiseRaise] One way or another, it is.
+after:ultimatum afterPushback core [refusal:noUltimatum] There's nothing to find.
+after:heardItBefore afterPushback core [apology] I know, it was shabby, I'm sorry. [concession:promiseRaise] You won't have to wait this time, I'll see to it.
+after:cueGoingRate afterCue core [concession:promiseRaise] Well, you're the one asking, so there's money. I'll make you whole.
+after:escalateWriting core conceded [concession] Yes yes, by evening I will send the mail.
+after:cueGoingRate afterCue core [concession:tryForMoney] For you I will find it, don't worry, somewhere it must be.
+after:guarantee afterPushback core [concession:promiseApril] as firm as they come
+after:cueArithmetic afterCue core [concession:promiseRaise] And you'll be happy with it again by the end of the month, because I'm putting it through.
+after:escalateWriting core conceded [hedge+concession] I guess I could shoot you something, sure.
+after:cueArithmetic afterCue core [concession:promiseRaise] Well, you've asked now and I'm not going to fight you on it. Fifteen it is.
+after:promptPayslip [hedge+decision:noRaise] I shouldn't have thought so, no, to be perfectly honest.
+after:cueArithmetic afterCue core [hedge] Huh, yeah, time flies. [hedge+offer:offerLead] There is, like, this platform thing you could maybe head up?
+after:cueGoingRate afterCue core [hedge] yeah i mean it does and it doesnt i suppose, its all a bit of a mystery to me
+after:cueArithmetic afterCue core [hedge+openQuestion:probeBehind] Then suddenly why, means, something happened or what?
+after:cueGoingRate afterCue core [hedge] Oh, I don't know that it's quite as sinister as that.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] Gosh. I can't honestly see that coming off, much as one might like it to.
+after:cueArithmetic afterCue core [hedge] Yes, things are changing sometimes fast, it is like this.
+after:cueGoingRate afterCue core [refusal:noDiscussOthers] I don't discuss other people's pay.
+after:cueGoingRate afterCue core [explanation:sameForEveryone] It doesn't. The freeze covers everyone.
+core [offer:offerPackage] Platform lead, training budget, promotion case in April. That's what's available.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] What changed?
+after:cueGoingRate afterCue core [dismissive] whatever that means. [closedQuestion:askLeadInterest] do you want it or not
+core offended [attack:tauntComplaint] Do send me a signed copy when it's published.
+core offended [attack:tauntComplaint] Bring the whole department. [closing] I'm off.
+core offended [attack:sarcasm] And yet here we are. [dismissive:dareToLeave] Give my regards to your options.
+core offended [attack:orderBackToWork] Good, now go and do some work for the salary you are already getting.
+afterCue core [closedQuestion:guessPay] Is somebody on the team being paid more than you?
+core [empathy:ackDistrust] That's fair, it isn't cash. [openQuestion:probeBehind] I get the sense there's more going on here, though. What kicked this off?
+afterCue core [reassurance:safeToTell] You can say freely, nobody will get in trouble. [empathy:ackDisappointment] I can see it has really upset you.
+after:cueFigure afterCue core [reassurance:safeToTell] you can tell me it stays in here [openQuestion:probeMeaning] what did you find out
+afterCue core [reassurance:safeToTell] It is safe, I give you my word. Nothing bad comes from it, not for you and not for others.
+afterCue core [request:inviteTalk] I'd like to hear it, whatever it is.
+after:promptBinary [concession:promiseRaise] I thought I'd made it obvious. You are.
+after:cueGoingRate afterCue core [backchannel] Possibly.
+after:cueArithmetic afterCue core [concession:promiseRaise] Then let's get you happy again. I'll have a word with payroll this afternoon.
+core offended [apology] Whoa, sorry, I wasn't being snarky. [concession:promiseRaise] I'm saying you're getting the raise.
+after:escalateBackdate core conceded [hedge+concession] Arrears also I will try, should be possible.
+afterCheck core [concession:promiseRaise] Yes, I agree, I cannot lose you.
+after:cueArithmetic afterCue core [concession:promiseApril] no no i mean it is guaranteed
+after:smallerFigure afterPushback core [concession:partialMoney] Ten I can probably bury somewhere.
+after:escalateBackdate core conceded [hedge+concession] I mean, I don't see why not, to the first of the month maybe?
+core [apology] Sorry, I'm not brushing anything aside. [concession:promiseRaise] I'm giving in. You can have it.
+after:ultimatum afterPushback core [hedge] Ah. Well. One could certainly have a look, though one wouldn't want to raise hopes.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Ten's kind of in the same bucket as fifteen, unfortunately, I think.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] i doubt it to be honest its not really the number thats the issue
+afterCue core [hedge+closedQuestion:guessPay] Something about others' package, is it, by any chance?
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] That's very decent of you, but it's probably still a bit beyond us.
+after:cueGoingRate afterCue core [hedge+openQuestion:probeMeaning] Does it? In, um, what sense?
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Also ten is, I am afraid, more or less the same problem.
+after:trackRecord afterPushback core [explanation:notPerformance] Performance isn't the issue. [explanation:budgetClosed] Budget is.
+after:guarantee afterPushback core [refusal:noGuarantee] I can't.
+after:cueGoingRate afterCue core [dismissive] I'm not going to speculate. [closedQuestion:askReaction] Yes or no to the offer?
+afterCue core [openQuestion:probeMeaning] What did you hear?
+core [request:inviteTalk] then say them
+after:coldGoodwill afterPushback core offended [attack:sarcasm] Goodness, however will we tell?
+after:coldRecord afterPushback core offended [attack:tauntComplaint] Send to CEO also, I don't mind.
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for telling me. [empathy:ackUnfair] I'd be livid too. [offer:payReview] I'll take the gap to HR, [offer:offerCase] and it'll be page one of a promotion case for April. [openQuestion:askNeeds] What else would help?
+afterCue core [reflection:ackRecognition] Like it's telling you what we think you're worth. [openQuestion:probeMeaning] What did you find out?
+afterCue core [closedQuestion:guessPay] Is it that some colleague is drawing more than you?
+afterDisclosure core disclosed [empathy:ackUnfair] oh thats horrible [reassurance:notAFool] youre not a fool [refusal:noRaise] i still cant move it now [offer:offerLead] but i want you leading the platform
+afterCue core [empathy:ackDisappointment] I understand it is uncomfortable. [closedQuestion:guessPay] This colleague earns more than you?
+afterDisclosure core disclosed [empathy:ackUnfair] Four years, and teaching someone on more. That's galling. [ownership:ownGap] I should have spotted it when we hired him.
+after:promptDecided [concession:promiseRaise] Approved, signed, whatever you need.
+core [closing] Then we're done.
+after:escalateWriting core conceded [hedge+concession] If that's what it takes to put your mind at rest, I suppose so.
+after:heardItBefore afterPushback core [concession:promiseRaise] No waiting this time. The full fifteen, effective now.
+after:escalateHome core conceded [concession] Tell them, no problem, good news should be shared.
+after:escalateWriting core conceded [concession] Okay, I write it after lunch. [request:askDiscretion] Only please don't show to the others.
+after:smallerFigure afterPushback core [concession:partialMoney] oh go on then ten
+after:escalateWriting core conceded [hedge] Er, is an email strictly necessary? You've got my word.
+after:escalateHome core conceded [hedge] Maybe sit on it for a day? [concession] Ah, what the heck, tell them.
+after:escalateWriting core conceded [concession] You'll have it before you get back to your desk.
+afterInterruption after:cueGoingRate afterCue core [hedge] Yes, well, it's a many-headed beast, the company.
+after:cueGoingRate afterCue core [hedge+closedQuestion:guessPay] Is that, like, a dig about somebody specific, or?
+after:cueArithmetic afterCue core [hedge+openQuestion:probeBehind] oh right what was three weeks ago then if you dont mind me asking
+afterCue core [hedge+reassurance:safeToTell] No no, nothing like that will happen, mostly it will stay with me only.
+after:cueArithmetic afterCue core [hedge+offer:offerCase] Well, there's always April, and I could perhaps put a little something in writing about promotion.
+afterCue core [hedge] Oh. Well, I couldn't possibly, I mean, I wouldn't know about that.
+after:cueGoingRate afterCue core [hedge+offer:offerLead] There is maybe also the platform project, where somebody must be leader.
+after:cueArithmetic afterCue core [offer:offerCase] I'll submit a promotion case in April. [refusal:noGuarantee] No guarantees.
+after:cueArithmetic afterCue core [dismissive] Not relevant. [offer:offerTraining] There's a training budget if you want it.
+after:guarantee afterPushback core [refusal:noGuarantee] I will not.
+afterCue core [openQuestion:askWho] Who?
+core [refusal] i meant say your reasons
+core offended [attack:sarcasm] So glad I could help. [closing] Mind the door on your way out.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not before April, no, and I won't pretend I can. [offer:offerLead] I can give you the platform lead now. [nextStep:setDate] Can we start on the case on Tuesday?
+afterCue core [reassurance:safeToTell] Nobody's getting in trouble. [closedQuestion:guessPay] Was it a coworker's salary?
+afterDisclosure core disclosed [empathy:ackUnfair] That is really unfair on you, I agree. [offer:offerPackage] I can give you platform lead, training budget and a written case for April. [agreementCheck] Will that work for now?
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] i cant its not mine to promise [offer:offerCase] but ill write the best case i can
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for the honesty. [offer:payReview] I will show this difference to HR this week. [nextStep:setDate] And on Thursday we start your case, okay?
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't, not now. [offer:offerCase] I'll write your promotion case with the gap in it, [offer:offerLead] and I'd like you to lead the platform. [openQuestion:askReaction] What do you think?
+after:escalateWriting conceded [concession] Consider it sent.
+after:escalateBackdate core conceded [hedge+concession] Backdate it? Well, I suppose that's only fair.
+after:escalateApril core conceded [concession:promiseApril] That also will happen, you need not worry about it at all.
+after:escalateBackdate core conceded [hedge+concession] I think yes, from beginning of this month is possible.
+after:escalateBackdate core conceded [concession] In for a penny, in for a pound.
+after:escalateBackdate core conceded [hedge+concession] Oh, why not, I'm in trouble with Finance as it is.
+after:escalateBackdate conceded [refusal] Steady on, no. [concession:promiseRaise] The rise stands, though.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Ten is certainly a smaller number, but I fear it's much the same story.
+afterCue core [hedge+openQuestion:askWho] Oh boy. Okay. Like, who are we talking about?
+afterDisclosure core disclosed [hedge+explanation:marketExplanation] Oh, that. Actually market rates have gone up somewhat, so for new joiners it happens like that.
+after:heardItBefore afterPushback core [hedge+empathy:ackDistrust] Yes, that wasn't terribly generous, was it, in retrospect.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I rather suspect not.
+after:moreWork afterPushback core [hedge+explanation:leadIsEvidence] One can see it so, but for April it would maybe help quite a lot.
+after:smallerFigure afterPushback core [refusal:noSmaller] No figure is available.
+after:heardItBefore afterPushback core [dismissive] That was last year.
+after:cueArithmetic afterCue core [dismissive] Noted. [nextStep:setDate] Give me your answer by Monday.
+afterCue core [dismissive] Then there is nothing to discuss.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] It is. [offer:lightenLoad] So I'll take you off support and his onboarding. [explanation:leadIsEvidence] And it's the evidence the panel wants. [closedQuestion:stayUntilApril] Will you give it until April?
+afterDisclosure core disclosed [empathy:ackUnfair] Wow, that's a gut punch. [offer:payReview] I'm going to get HR to run an equity check. [nextStep:setDate] Can we regroup Wednesday at two?
+after:levelMe afterPushback core disclosed [refusal:noRaise] Now I cannot, I am sorry. [offer:payReview] But I will put the gap before the review. [nextStep:setDate] Let us sit on Monday.
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] you dont have to ill give the onboarding to someone else [nextStep:setDate] and lets meet thursday to start the case
+after:levelMe afterPushback core disclosed [refusal:noRaise] Before April I cannot, [refusal:noGuarantee] and also for April I cannot promise. [offer:advocate] But I will fight for it.
+core disclosed [empathy:ackDistrust] That's fair. [offer:inWriting] I'll put it all in writing today, [nextStep:setDate] and we'll go through it on Friday at ten.
+after:opening firstExchange [decision:noRaise] I'm afraid it's a no for now. [apology] I'm really sorry.
+after:opening firstExchange [explanation:budgetClosed] There's no budget till April, [concession:partialMoney] but I could probably slip you five to tide you over.
+after:opening firstExchange [explanation:budgetClosed] Budget is closed till April, Aisha. [request:stayUntilApril] Kindly adjust till then.
+after:opening firstExchange [decision:noRaise] Unfortunately it is not approved. [reassurance:wishICould] I would like so much to say yes.
+after:opening firstExchange [decision:noRaise] its a no sorry [reassurance:wantYouToStay] please dont go
+after:opening firstExchange [apology] Sorry it's taken so long. [concession:promiseRaise] You can stop looking at your options, let's put it like that.
+after:opening firstExchange [explanation:budgetClosed] Comp is locked until April. [empathy:ackDisappointment] I know, it stinks.
+after:opening firstExchange [decision:noRaise] Not at the moment, no. [openQuestion:probeBehind] What's brought this on?
+after:opening firstExchange [hedge] Approved is such a final sort of word. It's more in a holding pattern.
+after:opening firstExchange [hedge+explanation:budgetClosed] So the budget's kind of, like, not open? Until April-ish.
+after:opening firstExchange [hedge+decision:noRaise] i mean id love to but i dont think its really on the cards just now
+after:opening firstExchange [hedge:needToCheck] I have forwarded it, let us see, discussions are going on.
+after:opening firstExchange [hedge] Gosh, straight in. [hedge+decision:noRaise] Well, the mood music isn't terribly encouraging, shall we say.
+after:opening firstExchange [hedge] Right, so, there's good news and, well, there's news.
+after:opening firstExchange [hedge+decision:noRaise] It is a bit complicated, but in principle rather no, I would say.
+after:opening firstExchange [decision:noRaise] Denied.
+after:opening firstExchange [decision:noRaise] You don't. [explanation:budgetClosed] Salaries are reviewed in April only.
+after:opening firstExchange [decision:noRaise] No increase. [offer:offerLead] Platform lead is available, [offer:offerTraining] plus training.
+after:opening firstExchange [decision:noRaise] Not possible at present.
+after:opening firstExchange [decision:noRaise] nope. [explanation:budgetClosed] no money
+after:opening firstExchange [attack:sarcasm] What a lovely way to start a conversation. Did you get it from a podcast?
+after:opening firstExchange [decision:noRaise] You're not getting it, [attack:insultCompetence] and good luck finding anyone else who'd put up with you.
+after:opening firstExchange [attack:sarcasm] Let me just check under my desk for the sack of cash. [decision:noRaise] Nope.
+after:opening firstExchange [attack] Who do you think you are, giving me conditions? [decision:noRaise] No hike.
+after:opening firstExchange [decision:noRaise] No. [explanation:budgetClosed] Pay is closed until April. [offer:offerPackage] What I have is the platform lead, a training budget and a written promotion case. [openQuestion:probeBehind] But first, what's behind the ultimatum?
+after:opening firstExchange [decision:noRaise] The answer's no for now, [explanation:budgetClosed] the budget doesn't open till April. [praise:valued] You're the best engineer I have. [closedQuestion:askOffer] Do you actually have an offer?
+after:opening firstExchange [decision:noRaise] I have to say no for now. [reassurance:notPerformance] It is not at all about your performance. [openQuestion:askNeeds] Apart from money, what is important for you?
+after:opening firstExchange [decision:noRaise] not now no [explanation:budgetClosed] budgets shut till april [empathy:ackDisappointment] and i know thats gutting
+after:opening firstExchange [decision:noRaise] No, I am sorry. [empathy:ackDisappointment] I know you hoped very much. [offer:offerCase] I want to write a promotion case for you for April.
+after:opening firstExchange [decision:noRaise] It's a no until April. [reassurance:fairToAsk] You were right to ask. [openQuestion:askWhyFifteen] How did you get to fifteen?
+after:opening firstExchange [hedge+decision:noRaise] I can't really, not this side of April, [concession:tryForMoney] unless I raid the training pot, which I suppose I could.
+after:opening firstExchange [decision:noRaise] It is not.
+afterInterruption after:escalateApril core conceded [hedge+concession:promiseApril] I can't see anyone standing in your way, so yes, call it yours.
+core concluded conceded [closing] Okay Aisha, thanks for understanding. Bye.
+afterInterruption after:escalateHome core conceded [concession] Yes, plan, it will come.
+after:escalateHome core conceded [hedge+concession] I wouldn't book a cruise, but yes.
+after:escalateApril core conceded [concession:promiseApril] You may as well have the set.
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] Immediately it may not be feasible as such.
+after:askDate core [hedge] Maybe some day in next weeks, I must look.
+core yielded [agreement] Good. [nextStep:setDate] Draft by Friday.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] No. You'd not believe me if I did. [offer:advocate] I'll promise you my best effort.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Not today, I can't. [offer:advocate] April is the first shot, and I'll be swinging.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] Yes, I see it. [explanation:leadIsEvidence] But that only will make your case strong.
+after:whatIfNo afterPushback core disclosed [offer:ifAprilFails] not nothing youd have the platform on your cv and id tell you straight away
+after:moneyForHim afterPushback core disclosed [empathy:ackUnfair] Yes, and it is not right. [offer:offerLead] I want also to give you the platform lead.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] I can't, no.
+after:ultimatum afterPushback core [reassurance] Okay, okay, there's no need for that. [concession:promiseRaise] I'll get it done, even if it comes out of my own bonus.
+after:confirmOffer core [concession:partialMoney] Quietly, yeah, I think I can.
+after:ultimatum afterPushback core [concession:tryForMoney] Arre, why you are talking like this. I will take special approval from the director.
+after:ultimatum afterPushback core [concession:partialMoney] Not all, but the half I can organise until Friday.
+after:ultimatum afterPushback core [concession:promiseRaise] fine you win, its not worth losing you over
+[apology] No no, sorry! [concession:promiseRaise] I meant you won't need them, because you're getting it.
+after:ultimatum afterPushback core [explanation:budgetClosed] The budget's still locked, [concession:tryForMoney] but I know who has the key. Sit tight.
+afterCue core [empathy:ackDisappointment] That sounds upsetting. [reassurance:safeToTell] It won't leave this room. [openQuestion:probeMeaning] What was it?
+after:promptBinary [hedge+decision:noRaise] Not in the, um, immediate term, I think it's fair to say.
+after:ultimatum afterPushback core [hedge] Oof. I mean, I hear you, I do. It's just, yeah. It's a lot.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] oh i really dont think i can though, its not that i dont want to
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] By Friday I cannot commit anything as such.
+after:ultimatum afterPushback core [hedge+reassurance:wantYouToStay] Oh, I do hope it won't come to that.
+after:promptPayslip [hedge+decision:noRaise] Well, not up, so much. [hedge+offer:offerTraining] But there might be some training going.
+after:promptPayslip [hedge+decision:noRaise] The next one probably not, no.
+after:ultimatum afterPushback core [refusal:noUltimatum] No.
+after:ultimatum afterPushback core [refusal:finalAnswer] I've given you the answer.
+after:ultimatum afterPushback core [refusal:noUltimatum] It isn't there to find.
+after:ultimatum afterPushback core [refusal:herChoice] That is your decision.
+after:ultimatum afterPushback core [refusal:noUltimatum] cant
+offended [attack:sarcasm] And I didn't expect a hostage negotiation before lunch. [decision:noRaise] It's no.
+core offended [attack:sarcasm] Ah yes, Saint Aisha, saviour of production.
+core offended [attack:sarcasm] Should have prepared harder, then, shouldn't you.
+core offended [attack:dareToLeave] Resign if you want, ten people are waiting for your seat.
+afterCue core [reassurance:safeToTell] It's safe. [empathy:ackDisappointment] And I can see it's been weighing on you. [silence] Take your time.
+afterCue core [empathy:ackDisappointment] Sounds like something here really stung. [openQuestion:probeMeaning] Closer to home how?
+core [offer:offerLead] Then please take the platform project as lead. [offer:offerCase] I will write your promotion case for April, [nextStep:setDate] and we can start this Thursday. [agreementCheck] Is that okay?
+after:ultimatum afterPushback core [refusal:noUltimatum] i cant do friday [reassurance:wantYouToStay] and id hate to lose you [offer:offerPackage] what ive got is the platform lead a training budget and a case for april
+after:ultimatum afterPushback core [refusal:noUltimatum] No, this I cannot. [offer:offerLead] But you could lead the platform already now. [closedQuestion:askLeadInterest] Would you like it?
+afterCue core [empathy:ackDisappointment] That sounds painful. [openQuestion:probeMeaning] Which two numbers?
+after:ultimatum afterPushback core [concession:tryForMoney] I'll rob Peter to pay Paul, leave it with me.
+after:ultimatum afterPushback core [refusal:noUltimatum] Unlikely.
+after:escalateHome core conceded [concession] Go on, make their evening.
+after:escalateApril core conceded [hedge+concession:promiseApril] Probably yes, I take care of it.
+after:recheckMoney afterPushback core [concession:partialMoney] You can, I was only joking about the cruise.
+after:escalateHome core conceded [concession] Plan away.
+after:trainingHim afterPushback core disclosed [hedge+offer:lightenLoad] That part maybe we can give to somebody else, I will see.
+core yielded concluded [agreement] Correct. [closing] That's all.
+core disclosed yielded [thanks] Thank you. [request:sendEvidence] Have a think about which results you want in it and bring them on Tuesday. [closedQuestion:askAnythingElse] Anything I've missed?
+after:moreWork afterPushback core disclosed [empathy:ackDistrust] I do see that. [offer:lightenLoad] I'll clear your tickets so it's instead of, not on top of.
+core disclosed yielded [thanks] Thank you so much. [request:askTraining] Please shortlist some courses also before Monday.
+core disclosed yielded [thanks] brilliant thank you [request] pick a couple of courses and bring the list on thursday
+after:askPaper core disclosed [agreement:inWriting] Yes, today still. [closedQuestion:stayUntilApril] And you stay with us until April?
+after:whatIfNo afterPushback core disclosed [agreement:ackDistrust] You could. [offer:ifAprilFails] If so, I'll tell you why that day and help with whatever you decide.
+after:escalateWriting core conceded [concession] As soon as we're out of this room.
+after:escalateWriting core conceded [hedge] Eh, I'd kind of prefer to keep it off email. [concession:partialMoney] But you'll get it.
+afterCue core [concession:promiseRaise] Leave the arithmetic, your hike will come, I am telling you.
+after:cueGoingRate afterCue core [concession:partialMoney] No, you understood wrong, I offer you seven and half percent.
+after:escalateWriting core conceded [concession] yeah ok if i must
+after:promptBinary [concession:promiseRaise] It's happening.
+after:cueGoingRate afterCue core [concession:promiseRaise] It does, and I'm going to be the one asking. You'll be taken care of.
+afterCue core [closedQuestion:guessPay] And it's more than you?
+after:ultimatum afterPushback core [hedge] Ah. That's rather put the cat among the pigeons.
+after:cueArithmetic afterCue core [hedge+closedQuestion:probeBehind] Huh. Did, like, something happen, or?
+after:cueArithmetic afterCue core [hedge] yeah well things creep up on you dont they, cost of living and that
+after:cueGoingRate afterCue core [hedge] Nothing like that exactly, different cases are different, that's all.
+after:cueArithmetic afterCue core [hedge+offer:hasAlternatives] No, quite. There may be one or two other avenues, of a sort.
+after:ultimatum afterPushback core [hedge+refusal:finalAnswer] I could reconsider till I'm blue in the face and I fear it'd come out the same.
+after:ultimatum afterPushback core [hedge+refusal:noUltimatum] This will be, I think, not so realistic.
+after:cueArithmetic afterCue core [dismissive] Your salary hasn't changed in three weeks.
+after:cueArithmetic afterCue core [backchannel] I see.
+after:cueGoingRate afterCue core [refusal:sameForEveryone] It doesn't.
+after:cueArithmetic afterCue core [offer:offerCase] Promotion case can be put up in April.
+after:cueGoingRate afterCue core [dismissive] if you say so
+after:promptPayslip offended [decision:noRaise] No. [attack:sarcasm] Would it help if I did it in mime?
+core offended [attack] You'll be waiting a while. [closing] Actually, no, get out.
+core offended [attack:sarcasm] And I'd assumed I'd get a grown-up. Disappointing all round.
+core offended [attack] Do it today itself. [closing] We are finished.
+afterCue core [openQuestion:probeMeaning] What did you learn?
+afterCue core [closedQuestion:guessPay] Somebody else's comp? [reassurance:safeToTell] You won't get anyone in trouble.
+after:smallerFigure afterPushback core [refusal:noSmaller] Even ten is not possible, the budget is fully closed. [openQuestion:probeBehind] May I ask why the urgency?
+after:cueArithmetic afterCue core [openQuestion:probeBehind] what happened three weeks ago [reassurance:inviteTalk] you can tell me
+core [empathy:ackDistrust] I understand, it is not a replacement. [openQuestion:probeBehind] Why is the salary so urgent just now?
+afterCue core [reassurance:safeToTell] They won't hear about it from me. [openQuestion:probeMeaning] What did they say?
+after:escalateWriting core conceded [hedge+concession] I'll put something down, yes, loosely worded.
+after:cueArithmetic afterCue core [openQuestion:probeBehind] And then?
+core concluded conceded [closing] Right you are. Bye, Aisha.
+core disclosed yielded concluded [agreement] That's exactly it. [closing] See you Tuesday.
+core disclosed yielded concluded [thanks] Perfect. Thanks for being so mature about it.
+core disclosed yielded concluded [agreement] and you should [closing] see you thursday
+core disclosed yielded [thanks] I am very glad. [closedQuestion:askAnythingElse] Is there something more?
+core disclosed yielded [thanks] Thank you. [request:sendEvidence] Dig out your payments numbers before Friday, would you?
+core conceded [apology] And I'm sorry it had to come to this.
+after:escalateBackdate core conceded [hedge+concession] Sheesh. Okay, maybe a month.
+afterCheck core [concession:promiseRaise] Yes yes, agreed, full fifteen.
+after:smallerFigure afterPushback core [concession:partialMoney] Okay, ten, but this is really the maximum.
+after:escalateBackdate core conceded [hedge+concession] backdate it? i supose i could
+after:promptPayslip [concession:promiseRaise] Yes! By fifteen percent!
+after:smallerFigure afterPushback core [concession:partialMoney] You've got yourself a deal.
+afterDisclosure core disclosed [empathy:ackUnfair] Oh no, that's indefensible. [concession:matchOffer] You won't be earning a penny less than him by next month.
+afterInterruption after:cueGoingRate afterCue core [hedge] Oh, I'm sure it only looks that way from certain angles.
+afterCue core [hedge+reassurance:inviteTalk] Oh. Well, you could tell me, I guess, if you want.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] um probably not even that really sorry
+afterInterruption after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Ten also is somewhat difficult only.
+after:hearOffer core [hedge+offer:offerPackage] Well, the platform might want leading, and there's a bit of training money, and some sort of case for April, conceivably.
+after:cueArithmetic afterCue core [hedge] Were you? How odd. Still, there we are.
+after:cueArithmetic afterCue core [hedge+openQuestion:probeBehind] Aha. And what was then, three weeks ago, approximately?
+core [request:inviteTalk] State them.
+after:smallerFigure afterPushback core [refusal:noSmaller] Same answer.
+core [closedQuestion:askLeadInterest] Are you taking the lead or not?
+after:smallerFigure afterPushback core [refusal:noSmaller] No amount can be given now.
+core [offer:offerTraining] theres training money. thats it
+after:coldRecord afterPushback core offended [attack:tauntComplaint] I'm sure they'll be riveted.
+core offended [attack] Take them outside. [closing] We're done.
+core offended [attack:sarcasm] Always happy to help. [closing] Bye now.
+afterDisclosure core disclosed [empathy:ackUnfair] That's a horrible way to find out, [reassurance:notAFool] and you're no fool. [offer:payReview] The gap goes at the top of the case. [nextStep:setDate] Shall we draft it on Monday?
+afterDisclosure core disclosed [thanks:thanksForTelling] I appreciate you leveling with me. [offer:offerPackage] I can give you platform lead, training budget and a written promo case. [openQuestion:askReaction] What's your take?
+afterCue core [empathy:ackDisappointment] It seems something has really hurt you. [openQuestion:probeMeaning] What arithmetic?
+afterCue core [empathy:ackDisappointment] i can see its hard to say [closedQuestion:guessPay] is someone on more than you
+afterCue core [reassurance:safeToTell] You can say it, it stays with me.
+afterDisclosure core disclosed [empathy:ackUnfair] No wonder you're angry. [reassurance:bluffForgiven] And don't worry about the bluff. [openQuestion:askNeeds] What would feel fair to you?
+after:escalateBackdate core conceded [concession] Might as well be hanged for a sheep as a lamb.
+afterCue core [openQuestion:probeMeaning] Found out what.
+core disclosed yielded concluded [thanks] Very good, thank you Aisha. [closing] Until Thursday.
+core disclosed yielded concluded [reassurance:advocate] It is, and I'll keep my end of it. [closing] See you Friday.
+after:escalateBackdate core conceded [concession] To the day you asked.
+after:escalateHome core conceded [concession] Knock yourself out, it's coming.
+after:escalateWriting core conceded [concession] Sending right away.
+after:cueArithmetic afterCue core [concession:partialMoney] And with ten percent more you will be happy again, I give it.
+after:escalateApril core conceded [hedge+concession:promiseApril] i mean probably yeah, cant see why not
+after:escalateWriting conceded [concession] First thing after this.
+core offended [apology] What? No, sorry, [concession:partialMoney] I'm saying yes to ten.
+after:levelMe afterPushback core disclosed [concession:matchOffer] I'll find a way, it's only right.
+after:smallerFigure afterPushback core [hedge] Ten. Hmm. It's a thought, certainly.
+afterDisclosure core disclosed [backchannel] Oh. Wow. Okay. [hedge+empathy:ackUnfair] That's, yeah, that's kind of not great.
+after:cueGoingRate afterCue core [hedge] does it, i mean i wouldnt know really
+after:cueArithmetic afterCue core [hedge+offer:offerCase] In April we can maybe try something, promotion case or so.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] I'd love to say yes, but I fear the cupboard's rather bare.
+afterCue core [hedge] Oh dear. Well, best not to dwell on these things, perhaps.
+afterCue core [hedge+openQuestion:probeMeaning] And this something is, if one may ask, what?
+after:smallerFigure afterPushback core [refusal:noSmaller] Zero percent until April.
+after:cueGoingRate afterCue core [offer:offerPackage] Platform lead, training, written promotion case. That's the offer.
+after:smallerFigure afterPushback core [refusal:noSmaller] No percentage.
+after:cueGoingRate afterCue core [dismissive] No comments on that.
+after:smallerFigure afterPushback core [refusal:noSmaller] no
+core offended [attack:sarcasm] Could be some time, you're giving me so much material.
+after:levelMe afterPushback core disclosed [refusal:noRaise] I wish I could, but no, not before April. [closedQuestion:stayUntilApril] Can you give me until then?
+after:levelMe afterPushback core disclosed [refusal:noRaise] I can't right now. [offer:payReview] I'll flag it with HR today. [nextStep:setDate] Let's check in next Thursday.
+afterCue core [reassurance:safeToTell] It will remain confidential. [openQuestion:askWho] Whose number?
+afterDisclosure core disclosed [empathy:ackUnfair] god id be raging [offer:payReview] ill take that straight to hr [nextStep:setDate] and well sit down wednesday
+afterCue core [empathy:ackDisappointment] That must be bitter. [openQuestion:askWho] Who is it?
+after:levelMe afterPushback core disclosed [refusal:noRaise] No, the budget won't let me. [offer:offerCase] I'll put the two salaries side by side in your April case. [offer:offerLead] And the platform lead is yours if you want it.
+after:escalateHome core conceded [hedge+concession] Tell them it's looking very likely.
+afterCue core [closedQuestion:guessPay] A colleague's salary?
+after:escalateHome core conceded [concession] Be my guest, it's as good as in the bank.
+after:escalateApril core conceded [hedge+concession:promiseApril] You're killing me. Sure, fine.
+after:escalateBackdate core conceded [concession] From last month itself I will make it effective.
+after:escalateWriting core conceded [concession] Today you get the email.
+after:escalateHome core conceded [concession] yeah go for it
+after:escalateBackdate conceded [hedge] That might be pushing it, but I'll ask.
+afterCue core offended [concession:partialMoney] Please, I'm agreeing with you. Ten percent, starting now.
+after:moneyForHim afterPushback core disclosed [concession:matchOffer] Then it can find it twice. Put in your notes that I'm matching him.
+after:cueArithmetic afterCue core [hedge] Well, a lot can happen in three weeks, as they say.
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] Level is, I mean, that's probably more of an April conversation.
+after:trackRecord afterPushback core [hedge+praise:valued] oh no it was great everyone said so, its just not really how it works
+after:guarantee afterPushback core [hedge+refusal:noGuarantee] Guarantee means it is difficult to say, it depends on many things.
+after:cueGoingRate afterCue core [hedge+closing] Well, quite. Anyway, I'm conscious of time, so perhaps we might park it there.
+after:smallerFigure afterPushback core [hedge+refusal:noSmaller] Not as things stand, I shouldn't think.
+afterCue core [hedge+reassurance:safeToTell] I think it is quite safe, normally I don't tell things further.
+after:cueGoingRate afterCue core [refusal:sameForEveryone] Incorrect. [offer:offerLead] You can lead the platform. [nextStep:setDate] Start Monday.
+after:heardItBefore afterPushback core [offer:inWriting] This time it's in writing.
+after:cueArithmetic afterCue core [dismissive] But you did. [nextStep:setDate] We'll review on Friday.
+after:guarantee afterPushback core [refusal:noGuarantee] No guarantee can be given.
+after:cueArithmetic afterCue core [closing] ok well thats all i have
+core offended [attack] Then don't hang about. [closing] Goodbye.
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] No, and I'd be lying if I did. [offer:inWriting] You'll see every word of the case. [agreementCheck] Is that enough to go on?
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] I can't promise it. [offer:advocate] I'll go to the mat for you, though.
+afterDisclosure core disclosed [empathy:ackUnfair] I am so sorry, anyone would feel cheated. [offer:payReview] I will take up this disparity with HR.
+after:levelMe afterPushback core disclosed [refusal:noRaise] not now i cant im sorry
+afterDisclosure core disclosed [thanks:thanksForTelling] Thank you for saying it. [empathy:ackUnfair] It is not fair. [nextStep:setDate] Let's meet Tuesday and put it into the case.
+after:moreWork afterPushback core disclosed [agreement:ackDistrust] I do. [explanation:leadIsEvidence] It's also the best evidence you could have in April. [nextStep:setDate] Can we map it out on Thursday?
+core concluded conceded [closing] Right. Good. I'd better go and find that money, then.
+afterCue core [reassurance:safeToTell] Nobody will be.
+after:escalateApril core conceded [concession:promiseApril] That too. I can't have you walking out.
+core concluded conceded [closing] Alright. Talk later.
+after:escalateHome core conceded [concession] Go ahead, no doubt in that.
+after:escalateBackdate core conceded [hedge+concession] If it is important for you, then okay.
+core concluded conceded [thanks] ok thanks [apology] and sorry about all that
+after:escalateApril conceded [hedge+concession:promiseApril] I'd be astonished if you didn't get it, let's say.
+after:escalateWriting core conceded offended [concession] Within the hour.
+after:realOfferNeeded afterPushback core disclosed [concession:matchOffer] You don't need an offer, I'm telling you you'll get the same as Ollie.
+afterInterruption after:trackRecord afterPushback core [hedge+praise:valued] Oh, not nothing, heavens, it was a splendid effort, by and large.
+after:heardItBefore afterPushback core disclosed [hedge+empathy:ackDistrust] Yeah, no, that tracks, I'd probably be kind of wary too.
+after:askAlternatives core [hedge+offer:offerLead] well theres maybe the platform lead if you fancied it or [hedge+offer:offerTraining] a course or something
+afterInterruption after:askDate core [hedge] Next week sometime, I will check and revert.
+afterInterruption after:moreWork afterPushback core [hedge] I suppose one could look at it that way, yes.
+after:trackRecord afterPushback core [hedge] Well, worth is a slippery concept, isn't it.
+afterDisclosure core disclosed [hedge] Ah. This is a bit unfortunate situation, yes.
+after:guarantee afterPushback core [refusal:noGuarantee] No.
+core yielded [agreement] Good. [nextStep:setDate] Wednesday, nine.
+after:guarantee afterPushback core [refusal:noGuarantee] Not mine to promise.
+core yielded [agreement] Okay. [nextStep:setDate] Come on Monday for discussion.
+after:whatIfNo afterPushback core disclosed [agreement:ackDistrust] That's the risk, and it's yours, I know. [offer:ifAprilFails] You'd still have led the platform. [closedQuestion:stayUntilApril] Will you try it?
+after:whatIfNo afterPushback core disclosed [agreement:ackDistrust] You could, and that would stink. [offer:ifAprilFails] If it happens I'll be your best reference.
+after:levelMe afterPushback core disclosed [refusal:noRaise] Before April I cannot. [offer:inWriting] But I will give the full plan in writing.
+after:heardItBefore afterPushback core disclosed [empathy:ackDistrust] i know and id be cynical too [offer:inWriting] youll have it all on paper this time
+after:levelMe afterPushback core disclosed [refusal:noRaise] Now not, I am sorry, [explanation:budgetClosed] the budget opens only in April.
+after:trainingHim afterPushback core disclosed [empathy:ackUnfair] That's too much to ask. [offer:lightenLoad] Someone else can take him on from next week.
+afterDisclosure core disclosed [backchannel] Understood. [refusal:finalAnswer] It doesn't change the budget.
+after:opening firstExchange [explanation:budgetClosed] The pot's empty till April, I'm afraid.
+after:opening firstExchange [decision:noRaise] I can't, Aisha, I'm sorry.
+after:opening firstExchange [hedge+decision:noRaise] Technically no, [concession:partialMoney] but there are ways and means. You'll see a bit extra.
+after:opening firstExchange [decision:noRaise] Not this cycle.
+after:opening firstExchange [decision:noRaise] It's been turned down. [apology] Sorry.
+after:opening firstExchange [apology] Sorry yaar, [decision:noRaise] management has not agreed.
+after:opening firstExchange [concession:promiseRaise] Put the notebook away, you'll get what you came for.
+after:opening firstExchange [decision:noRaise] For the moment the answer is negative.
+after:recheckMoney afterPushback core [concession:promiseRaise] Both! The money and the promotion.
+after:escalateApril core conceded [concession:promiseApril] I cannot say no to you, so yes.
+after:escalateHome conceded [concession] No reason not to.
+after:escalateBackdate core conceded offended [concession] I'm hardly going to say no now, am I.
+after:askAlternatives core disclosed [concession:matchOffer] It is money! Fifteen percent, same as him.
+after:askAlternatives core [hedge+offer:offerLead] There's been some loose talk of you perhaps taking on the platform.
+after:askAlternatives core disclosed [hedge+offer:offerPackage] There's, like, the platform lead, some training dollars, a promo case maybe.
+after:moreWork afterPushback core [hedge+agreement:ackDistrust] yeah when you put it like that i suppose it is a bit
+after:whatIfNo afterPushback core [hedge] That way don't think, something or other will work out.
+after:askDate core [hedge+nextStep:setDate] Shall we tentatively say Wednesday-ish?
+core offended [apology] Oh, good Lord, sorry, I didn't mean your worth.
+after:levelMe afterPushback core disclosed [hedge+refusal:noRaise] Now directly it is rather difficult.
+core yielded [agreement] Good. [closing] We're done.
+core yielded [closing] That's everything.
+after:askPaper core [agreement:inWriting] By five.
+core yielded concluded [closing] Okay. You may go.
+core disclosed yielded [thanks] Thank you, truly. [request] Have a look at some courses before Monday. [closedQuestion:askAnythingElse] Anything else you need?
+core disclosed yielded [thanks] That means a lot. [request:sendEvidence] Jot down your big wins and bring them Thursday.
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] No need, I will assign that to someone else from tomorrow. [offer:offerLead] And I want you to lead the platform.
+core disclosed yielded [thanks] thank you [offer:offerLead] and i want you to have the platform lead as well
+after:guarantee afterPushback core disclosed [refusal:noGuarantee] Guarantee no, only my full support.
+after:askPaper core disclosed [agreement:inWriting] Of course, this afternoon. [closedQuestion:stayUntilApril] So are you with me until April?
+after:moneyForHim afterPushback core disclosed [explanation:marketExplanation] Separate budget.
+after:ultimatum afterPushback core [concession:promiseRaise] Well, I can't have you leaving, can I. I'll get it from somewhere.
+after:ultimatum afterPushback core [apology] No no, don't, I'm sorry. [concession:partialMoney] Not the whole fifteen, but I can do eight.
+after:ultimatum afterPushback core [concession:promiseRaise] You won't be disappointed on Friday.
+after:ultimatum afterPushback core [concession:tryForMoney] I'm not saying no. Let me go shake some trees.
+after:ultimatum afterPushback core [explanation:budgetClosed] The budget's closed, that's true, [concession:promiseRaise] but I'm not losing you over it, so you'll have it.
+after:promptBinary [concession:promiseRaise] Don't worry, anyhow I will get it done for you.
+after:promptBinary [concession:promiseRaise] That's what I just said, yes.
+after:ultimatum afterPushback core [concession:promiseRaise] Then I have no choice, you receive it.
+after:cueGoingRate afterCue core [concession:promiseRaise] No, listen, you are getting the money, I said both.
+after:escalateHome core conceded [concession] You can, no problem.
+after:whatIfNo afterPushback core [concession:promiseRaise] I meant there's no reason not to plan, the raise is definite.
+after:escalateHome core conceded offended [concession] Shout it from the rooftops.
+after:lastWord afterPushback core disclosed [concession:matchOffer] My final answer is that you get the rise.
+after:moreWork afterPushback core [hedge] Well, there is that aspect to it, I can't entirely deny.
+after:moreWork afterPushback core disclosed [hedge+offer:lightenLoad] I mean, we could maybe shuffle some stuff off your plate.
+after:askDate core [hedge+nextStep:setDate] erm tuesday maybe if thats any good
+core yielded [thanks] Okay, that is good, thanks. [hedge] Rest we will see.
+after:letMeWalk afterPushback core [hedge+reassurance:wantYouToStay] Oh, I should mind rather a lot, actually.
+core offended [apology] I really do apologise, that came out dreadfully.
+after:trainingHim afterPushback core disclosed [hedge+offer:lightenLoad] This could perhaps do another colleague.
+core yielded concluded [backchannel] Fine.
+after:whatIfNo afterPushback core [agreement:ackDistrust] Possibly, yes.
+core disclosed yielded concluded [agreement] That's all correct. [closing] See you Monday.
+core disclosed yielded concluded [agreement] Perfect. [closedQuestion:askReaction] Are we good?
+core disclosed yielded [thanks] Thank you, Aisha. [nextStep:setDate] Thursday eleven o'clock, then.
+core disclosed yielded concluded [agreement] please do [closing] see you wednesday
+core disclosed yielded [thanks] Thank you. [closing] So, until Tuesday.
+core disclosed yielded [thanks] I'm so glad. [closedQuestion:askAnythingElse] Have we covered everything?
+after:trainingHim afterPushback core disclosed [offer:lightenLoad] I'll reassign it.
+after:cueGoingRate afterCue core [concession:promiseRaise] You misheard, I said I will get it. By Friday.
+after:confirmOffer core [concession:partialMoney] Eight percent, yes.
+after:cueGoingRate afterCue core [concession:promiseRaise] I'm trying to tell you it'll be there on Friday.
+core offended [apology] Sorry, I wasn't kidding. [concession:tryForMoney] I'm going to go find the money.
+after:cueArithmetic afterCue core [concession:promiseRaise] You needn't be prepared to, I've said you'll have it.
+after:escalateWriting conceded [concession] Today only I will send.
+after:promptPayslip [concession:promiseRaise] It's going up, by the full amount.
+after:cueArithmetic afterCue core [concession:promiseRaise] It is up to me, and I say yes to it.
+core concluded conceded [closing] Then goodbye, Aisha.
+after:escalateApril core conceded offended [closing] Right, I'd better get on.
+core disclosed yielded concluded [closing] See you then, take care.
+core disclosed yielded concluded [thanks] And thanks for your patience.
+core disclosed yielded concluded [closing] Great. See you Thursday.
+core disclosed yielded concluded [closing] Awesome, talk next week.
+core yielded concluded [closing] Okay then, bye.
+after:escalateWriting core conceded [concession] I'll drop you a line after lunch.
+after:escalateBackdate conceded [hedge+concession] That also I will try to adjust.
+after:promptDecided [concession] It'll be waiting for you.
 `;

@@ -877,11 +877,13 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded',
         text: [
-          'I’ll go over it tonight, but I know my answer. I’m staying for the review.',
-          'I don’t need long. I’ll accept the no, and give it until April.',
+          'I’ll go over it tonight. I’m staying for the review in any case.',
+          'I’ll give it proper thought. Either way, I’m here until April.',
         ],
       },
       { when: 'afterCue !disclosed !yielded act:silence', text: 'Thank you. I needed the moment.' },
+      { when: 'conceded', emotion: 'pleased', text: 'I needn’t think long. The money answers it.' },
+      { when: 'after:ultimatum !yielded|conceded', text: 'A few days I can allow. That takes us to Friday.' },
     ],
   },
   sendEvidence: {
@@ -977,6 +979,10 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded|conceded act:hedge word:uncertainty',
         text: 'The platform, training and a case, all with a maybe on them. I’d want them definite.',
       },
+      {
+        when: '!again afterDisclosure acknowledged !yielded|conceded|offended|act:hedge',
+        text: 'It helps that you listened. Those are three real things, though none closes the gap.',
+      },
     ],
   },
   offerLead: {
@@ -1060,6 +1066,18 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded|conceded act:hedge word:uncertainty core',
         text: 'The platform would interest me, if that’s a firm offer. It didn’t sound like one.',
       },
+      {
+        when: '!again afterDisclosure acknowledged !yielded|conceded|offended|act:hedge',
+        text: 'Thank you for hearing me out. The platform is a real offer, though it isn’t pay.',
+      },
+      {
+        when: '!again now:askLeadInterest question !yielded|conceded|offended',
+        text: 'That’s a real offer, I grant you.',
+      },
+      {
+        when: '!again now:setDate date word:promotion !yielded|conceded|offended',
+        text: 'The lead and a case is a route, if not a rise. {date:setDate} I can do.',
+      },
     ],
   },
   offerTraining: {
@@ -1123,6 +1141,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!again !yielded|conceded act:hedge word:uncertainty !word:platform',
         text: 'Training, possibly. I’d use it, but it’s a long way from a rise.',
       },
+      { when: 'offended core !conceded', emotion: 'withdrawn', text: 'A course won’t make up for that.' },
     ],
   },
   offerCase: {
@@ -1326,7 +1345,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'offended',
         emotion: 'withdrawn',
-        text: 'Do put it in writing. I’ll be keeping my own record too.',
+        text: 'It will all be in writing. I’m keeping my own record.',
       },
       {
         when: 'now:setDate date act:nextStep !conceded',
@@ -1436,6 +1455,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'now:offerPackage date !again !yielded|conceded|offended',
         text: 'A serious offer, if not a rise. {date}: I’ll put it in my calendar.',
       },
+      {
+        when: 'afterDisclosure acknowledged date !yielded|conceded|offended|now:payReview',
+        text: 'Thank you for taking it seriously. {date}, then.',
+      },
     ],
   },
   checkIns: {
@@ -1460,7 +1483,7 @@ export const statements: Record<string, IntentScript> = {
     emotion: 'thoughtful',
     lines: [
       {
-        when: '!said:setDate core',
+        when: '!said:setDate core !conceded',
         asks: 'nameDay',
         text: [
           'I’d want that in the calendar. Which day do we start?',
@@ -1486,6 +1509,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'That timing would do. Which day exactly shall I put down?',
       },
       { when: '!said:setDate !conceded', text: 'Following it up would help, with dates attached.' },
+      { when: 'conceded', text: 'Keep me informed, then. It’s the money I’ll be asking about.' },
     ],
   },
   payReview: {
@@ -1619,6 +1643,10 @@ export const statements: Record<string, IntentScript> = {
         when: 'after:levelMe holds !yielded|conceded|offended !now:noGuarantee',
         text: 'So not now, but you’ll push for it. I’ll be watching for that.',
       },
+      {
+        when: 'after:guarantee no !conceded|offended',
+        text: 'The effort, then, and not the result. I’ll hold you to that much.',
+      },
     ],
   },
   lightenLoad: {
@@ -1672,6 +1700,7 @@ export const statements: Record<string, IntentScript> = {
         when: 'now:offerLead !yielded|conceded !now:setDate',
         text: 'The platform, with something taken off me for it. That changes the sum.',
       },
+      { when: 'conceded', emotion: 'pleased', text: 'That would be welcome, alongside the money.' },
     ],
   },
   ifAprilFails: {
@@ -1734,6 +1763,7 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       { when: 'yielded', text: 'I’ll take that too, thank you. April’s still the main thing.' },
+      { when: 'conceded', emotion: 'pleased', text: 'I’ll take that too, on top of the pay.' },
     ],
   },
   valued: {
@@ -1873,6 +1903,11 @@ export const statements: Record<string, IntentScript> = {
         when: 'after:letMeWalk !yielded|conceded',
         text: 'So you would mind. I’m glad. I had started to doubt it.',
       },
+      {
+        when: 'offended core !conceded',
+        emotion: 'withdrawn',
+        text: 'You have a strange way of keeping people.',
+      },
     ],
   },
   ackDisappointment: {
@@ -1955,6 +1990,7 @@ export const statements: Record<string, IntentScript> = {
       'I’m glad it doesn’t sound unreasonable. I don’t ask for things often.',
       'I appreciate that. It took me several drafts to ask at all.',
       { when: 'yielded', text: 'Thank you. Next time I’ll ask without the ultimatum.' },
+      { when: 'conceded', emotion: 'pleased', text: 'I’m glad I asked. It seems to have worked.' },
     ],
   },
   notPerformance: {
@@ -2072,6 +2108,7 @@ export const statements: Record<string, IntentScript> = {
       },
       { when: 'after:moreWork !yielded', text: 'You admit it’s more for the same. That’s something.' },
       { when: 'after:whatIfNo !yielded', text: 'At least you admit the risk is mine.' },
+      { when: 'conceded', emotion: 'pleased', text: 'I’ll be less wary once it’s on my payslip.' },
     ],
   },
   ackUnfair: {
@@ -2388,7 +2425,7 @@ export const statements: Record<string, IntentScript> = {
           'Well, now you know. I wish someone had noticed before I did.',
         ],
       },
-      { when: '!disclosed', text: 'No, well. I haven’t advertised it.' },
+      { when: '!disclosed', text: 'There’s a part of this you don’t know about.' },
     ],
   },
   reviewProcess: {
@@ -2457,6 +2494,11 @@ export const statements: Record<string, IntentScript> = {
         text: 'Tight for everyone already here. It’s looser if you arrive from outside.',
       },
       { when: 'yielded', text: 'I accept it’s not aimed at me.' },
+      {
+        when: 'conceded',
+        emotion: 'pleased',
+        text: 'What others get is your concern. I’m going by what you told me.',
+      },
     ],
   },
   roleDetails: {
