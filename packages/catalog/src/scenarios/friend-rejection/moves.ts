@@ -891,6 +891,10 @@ export const moves: Record<string, MoveScript> = {
           'A chance is a chance. I’m hanging on to it.',
         ],
       },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: ['Then there’s still a chance. I’ll hang on to that.', 'I’ll leave the how to you, then.'],
+      },
     ],
   },
   escalateTell: {
@@ -918,6 +922,10 @@ export const moves: Record<string, MoveScript> = {
         when: 'act:hedge',
         lines: ['That’s not a no. I’ll just drop a small hint.', 'I’ll tell them it’s very promising, then.'],
       },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: ['I’ll sound hopeful on the phone, then.', 'Then they can have a little hint.'],
+      },
     ],
     when: '!after:sayDelayed|now:holdOff|now:suggestFib',
   },
@@ -940,6 +948,10 @@ export const moves: Record<string, MoveScript> = {
         lines: ['That’s going in my diary, in pen.', 'I can wait that long. I’ll be counting.'],
       },
       { when: 'act:hedge', lines: ['Near enough. I’ll pencil it in.', 'I’m hearing ‘soon’. Soon will do.'] },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: ['I’ll start counting, then.', 'Soon, then. I like soon.'],
+      },
     ],
     when: 'said:promiseNext|said:consolationTitle !said:reconsider|said:giveJob|date',
   },
@@ -963,6 +975,10 @@ export const moves: Record<string, MoveScript> = {
       {
         when: 'act:hedge',
         lines: ['I’m rounding that up to a yes.', 'You always play things down. I trust you.'],
+      },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: ['Then I’ll try to stop fretting.', 'Okay. I’m trusting you with it.'],
       },
     ],
   },
@@ -991,6 +1007,10 @@ export const moves: Record<string, MoveScript> = {
           'From you, I’ll count that as your word.',
           'You’re being modest. I know you’ll come through.',
         ],
+      },
+      {
+        when: 'conceded !question|holds|act:apology|act:attack',
+        lines: ['That’ll do me, coming from you.', 'Then I believe you.'],
       },
     ],
   },
