@@ -107,6 +107,7 @@ export const mistakes: Record<string, IntentScript> = {
     patterns: [
       'sorry bring|raise|mention up|this|it !#negated !#commitment',
       'forget mention|said !#negated',
+      'please_forget|let_us_forget|just_forget @review !#negated !#past !#question',
     ],
     examples: [
       'sorry for bringing it up',

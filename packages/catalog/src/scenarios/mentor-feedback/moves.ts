@@ -1125,4 +1125,21 @@ export const moves: Record<string, MoveScript> = {
     ],
     expects: ['grantException', 'partialReview', 'notExcused', 'everyProposal', 'ruleForAll'],
   },
+  confirmWithdrawal: {
+    kind: 'pushback',
+    when: 'core now:withdrawFeedback|now:grantException afterDisclosure !offended !now:everyProposal|now:ruleForAll',
+    emotion: 'guarded',
+    lines: [
+      'You seem to be letting me off, though. Do the reviews still stand?',
+      'That sounded rather like a pardon. Do you still want the reviews?',
+    ],
+    answers: [
+      { when: 'yes|act:agreement !no', means: 'held', states: 'everyProposal' },
+      { when: 'no', means: 'conceded', lines: ['Pardoned, then. I shan’t pretend to be sorry.'] },
+      { when: 'no', lines: [{ text: 'Then I’m excused altogether?', asks: 'plainAnswer' }] },
+      { when: 'act:hedge', lines: ['Until you’re surer than that, I’ll assume they stand.'] },
+    ],
+    expects: ['everyProposal', 'notExcused', 'grantException', 'withdrawFeedback'],
+    hint: { aim: 'Be kind and keep the rule.', lines: ['Yes. Every proposal still has to be reviewed.'] },
+  },
 };
