@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useTheme } from './theme.ts';
 
@@ -10,11 +10,11 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
