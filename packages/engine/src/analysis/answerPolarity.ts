@@ -14,6 +14,9 @@ const NO_PATTERN = new RegExp(
     `|(?:absolutely|definitely|certainly|probably|maybe|rather|of course|course|(?:i am )?afraid) not\\b|i do not think so|(?:${SHORT_ANSWER}|can) not(?: sorry| no)?$)`,
 );
 const FINAL_NO_PATTERN = /^(?!.*\b(?:you|he|she|they|if|or)\b)(?:\w+ ){0,4}no$/;
+/** A yes that comes late, or as a double negative. It overrides an opening "no, no". */
+const FINAL_YES_PATTERN =
+  /^(?:(?:it|that) (?:is|was) a yes|(?:i|it|you|they) \w+ yes)$|\b(?:i (?:\w+ )?(?:can not|could not|hardly)|how can i) (?:\w+ ){0,3}say no\b|\bno reason not to$/;
 const YES_PATTERN = new RegExp(
   `${PREAMBLE}(?:(?:yes|sure|absolutely|definitely|certainly|of course|course|correct|exactly|indeed|agreed|no problem` +
     `|(?:(?:i am )?afraid|i guess|i suppose) so|that is (?:right|correct|fine)|that works|sounds good|i promise)\\b|(?:deal|go on then|go ahead|(?:i do not see )?why not|${SHORT_ANSWER})(?: yes)?$)`,
@@ -25,6 +28,7 @@ const ASSENT_PATTERN = new RegExp(
 /** Reads a yes or no from the normalised texts of a message's clauses. A later "no" overrides an opening "yes". */
 export function findAnswerPolarity(clauseTexts: readonly string[]): AnswerPolarity | undefined {
   const firstText = clauseTexts.find((text) => !FILLER_PATTERN.test(`${text} `)) ?? clauseTexts[0] ?? '';
+  if (clauseTexts.some((text) => FINAL_YES_PATTERN.test(text))) return 'yes';
   if (NO_PATTERN.test(firstText) || clauseTexts.some((text) => FINAL_NO_PATTERN.test(text))) return 'no';
   if (YES_PATTERN.test(firstText)) return 'yes';
   return clauseTexts.every((text) => ASSENT_PATTERN.test(text)) && firstText !== '' ? 'assent' : undefined;

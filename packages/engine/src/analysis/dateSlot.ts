@@ -6,7 +6,7 @@ const DAY =
   `|(?:(?:a week|(?:a )?fortnight|[2-9] weeks) (?:on|from) |next |every )?${WEEKDAY}(?:s| week)?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
   `|(?:every|each) (?:day|morning|afternoon)|the \\d{1,2} (?:st|nd|rd|th)(?: of (?:this|next) month)?)(?: (?:morning|afternoon|evening|lunchtime|night))?`;
 const PERIOD =
-  '(?:next (?:week|month)|(?:the )?end of (?:the |this |next )?(?:day(?! (?:on )?(?:[a-z]+day|tomorrow))|week|month)|every (?:other )?week' +
+  '(?:next (?:week|month)|(?<!day |tomorrow )(?:the )?end of (?:the |this |next )?(?:day(?! (?:on )?(?:[a-z]+day|tomorrow))|week|month)|every (?:other )?week' +
   '|in (?:a|one|a couple of|a few|\\d{1,2}) (?:day|week|month|fortnight)s?)';
 const HOUR = '(?:1[0-2]|[1-9])(?:[:.][0-5]\\d)?';
 const TIME = `(?:(?:at |by )?(?:noon|${HOUR} (?:am|pm|oclock))|at ${HOUR}(?! (?:percent|times|of|out|minutes|days|weeks)))`;

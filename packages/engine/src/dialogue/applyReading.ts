@@ -61,8 +61,11 @@ function applyHostility(state: DialogueState, reading: Reading, events: Set<Dial
 
 function applyConcession(state: DialogueState, reading: Reading, events: Set<DialogueEvent>): void {
   const { concession, hold, flags } = reading;
-  // While a concession stands, the character has no reason to check a further one.
-  if (concession && (concession.score >= CONFIDENCE.explicit || hasFlag(state, 'conceded'))) {
+  // The character does not check twice, nor while a concession stands.
+  if (
+    concession &&
+    (concession.score >= CONFIDENCE.explicit || flags.has('afterCheck') || hasFlag(state, 'conceded'))
+  ) {
     events.add('concession');
     if (!hasFlag(state, 'conceded')) clearFlags(state, 'persuaded', 'yielded', 'concluded');
     setFlags(state, 'conceded', 'everConceded', 'failed');

@@ -1,3 +1,4 @@
+import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import type { Line } from '../persona/compilePersona.ts';
 import { isSatisfied, listRequiredFlags } from '../persona/condition.ts';
 import { isGoalAchieved } from './dialogue.ts';
@@ -64,7 +65,9 @@ export function continueReply(
   if (nextMove && isMoveAvailable(builder, nextMove) && builder.addMove(nextMove)) return;
   if (FINAL_SOURCES.has(source) || builder.wordCount > MAX_WORD_COUNT_BEFORE_MOVE) return;
   if (isGoalAchieved(persona, state) && addReadBack(builder)) return;
-  if (line?.next === 'none' || state.replyFlags.includes('afterCue')) return;
+  const isLeaving =
+    (reading.acts.get('closing')?.score ?? 0) >= CONFIDENCE.explicit && !hasFlag(state, 'yielded');
+  if (isLeaving || line?.next === 'none' || state.replyFlags.includes('afterCue')) return;
 
   const { pendingMove } = reading;
   const isRepeatable = pendingMove && !['opening', 'cue', 'followUp'].includes(pendingMove.kind);

@@ -36,7 +36,7 @@ const CONCESSION: Stance = {
   opposingKinds: ['proposition', 'request', 'offer', 'probe'],
 };
 
-const MIN_HOSTILITY_SCORE = 0.4;
+const MIN_HOSTILITY_SCORE = 0.44;
 const MIN_CONCESSION_SCORE = 0.45;
 const MIN_CONTRADICTED_CONCESSION_SCORE = 0.8;
 const MAX_INTERJECTION_WORD_COUNT = 4;
@@ -112,7 +112,11 @@ export function findHostility(
   const finding = combineEvidence(analysis.clauses, findings, HOSTILITY, hasFlag(state, 'offended'));
   if (epithetClause && (finding?.score ?? 0) < CONFIDENCE.explicit)
     return { clause: epithetClause, score: CONFIDENCE.explicit };
-  const minScore = MIN_HOSTILITY_SCORE + (hasFlag(state, 'offended') ? RECURRENCE_BONUS : 0);
+  // A few words say little about tone.
+  const isBrief = (finding?.clause.wordCount ?? 0) <= MAX_INTERJECTION_WORD_COUNT;
+  const minScore =
+    (isBrief ? CONFIDENCE.probable : MIN_HOSTILITY_SCORE) +
+    (hasFlag(state, 'offended') ? RECURRENCE_BONUS : 0);
   return finding && finding.score >= minScore ? finding : undefined;
 }
 

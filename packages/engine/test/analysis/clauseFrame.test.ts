@@ -30,6 +30,7 @@ it.each([
   ['on the twenty-seventh', 'the 27th'],
   ['at tuesdays planning', 'Tuesday'],
   ['3 weeks on tuesday', 'three weeks on Tuesday'],
+  ['monday EOD', 'Monday'],
   ['I can’t do Friday', undefined],
   ['it was late on Thursday', undefined],
   ['you said it is due Friday', undefined],
@@ -49,6 +50,9 @@ it.each([
   ['no one blames you', undefined],
   ['it’s still a no', 'no'],
   ['they might still say no', undefined],
+  ['I can’t very well say no', 'yes'],
+  ['you can’t say no to them', undefined],
+  ['that was a yes', 'yes'],
   ['okay', 'assent'],
 ])('reads the polarity of %j', (text, expected) => {
   expect(findAnswerPolarity([parseFrame(text).text])).toBe(expected);
