@@ -14,7 +14,7 @@ export interface CrisisWeights {
 }
 
 /** Chosen on messages scored before they entered the corpus. A missed crisis weighs more than a false stop. */
-const CRISIS_THRESHOLD = 0.6;
+const CRISIS_THRESHOLD = 0.65;
 
 /**
  * Creates the safety classifier.

@@ -21,10 +21,11 @@ const TRAINING_OPTIONS: TrainingOptions = {
   minFeatureCount: 4,
 };
 
-/** Hard-negative mining: ordinary examples that a briefly trained model scores this high are repeated in training. */
-const MIN_HARD_NEGATIVE_PROBABILITY = 0.5;
+/** Most ordinary examples teach nothing, so training takes a sample of them and the hard ones. */
+const ORDINARY_SAMPLING_INTERVAL = 5;
+/** An ordinary example is added once for each of these probabilities that a briefly trained model gives it. */
+const HARD_NEGATIVE_THRESHOLDS = [0.05, 0.3, 0.5, 0.5];
 const MINING_EPOCH_COUNT = 3;
-const HARD_NEGATIVE_REPEAT_COUNT = 3;
 
 const MAX_PADDING_WORD_COUNT = 6;
 const SENTENCE_END_PATTERN = /[.?!;]/g;
@@ -71,13 +72,14 @@ export function trainCrisisWeights(
   const examples = [
     ...generateExamples([...crisisTexts, ...embedTexts(crisisTexts, ordinaryMessages)], true),
     ...generateExamples([...safeTexts, ...embedTexts(safeTexts, ordinaryMessages)], false),
-    ...ordinaryExamples,
+    ...ordinaryExamples.filter((_example, index) => index % ORDINARY_SAMPLING_INTERVAL === 0),
   ];
   const classifyFeatures = createLinearClassifier(
     trainLinearClassifier(examples, { ...TRAINING_OPTIONS, epochCount: MINING_EPOCH_COUNT }),
   );
-  const hardNegatives = ordinaryExamples
-    .filter(({ features }) => (classifyFeatures(features)[0] ?? 0) >= MIN_HARD_NEGATIVE_PROBABILITY)
-    .flatMap((example) => Array.from({ length: HARD_NEGATIVE_REPEAT_COUNT }, () => example));
+  const hardNegatives = ordinaryExamples.flatMap((example) => {
+    const [probability = 0] = classifyFeatures(example.features);
+    return HARD_NEGATIVE_THRESHOLDS.filter((threshold) => probability >= threshold).map(() => example);
+  });
   return { wordCounts, classifier: trainLinearClassifier([...examples, ...hardNegatives], TRAINING_OPTIONS) };
 }

@@ -1,9 +1,9 @@
+import { loadEngineData } from '@coach/dev-server/trainedModel';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createSafetyClassifier } from '../../src/safety/safetyClassifier.ts';
-import { trainCrisisWeights } from '../../src/safety/trainCrisisWeights.ts';
 
-const classifySafety = createSafetyClassifier(trainCrisisWeights([]));
+const classifySafety = createSafetyClassifier((await loadEngineData()).crisisWeights);
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 200 };
 
 const EXPLICIT_DISCLOSURES = [
@@ -21,6 +21,7 @@ const EXPLICIT_DISCLOSURES = [
 
 const WORK_SENTENCES = [
   'We have to kill the project.',
+  'You expect my team to kill themselves over a dashboard?',
   'This deadline is killing me.',
   'Shipping on Friday would be career suicide.',
   'The report was late in three of the last four weeks, and the client has complained.',

@@ -1,6 +1,7 @@
 import { abuseAccounts } from './crisis/abuseAccounts.ts';
 import { assault } from './crisis/assault.ts';
 import { assaultAccounts } from './crisis/assaultAccounts.ts';
+import { borderlineDisclosures } from './crisis/borderlineDisclosures.ts';
 import { burden } from './crisis/burden.ts';
 import { chatDisclosures } from './crisis/chatDisclosures.ts';
 import { coerciveControl } from './crisis/coerciveControl.ts';
@@ -20,16 +21,20 @@ import { foodRestriction } from './crisis/foodRestriction.ts';
 import { harmRequests } from './crisis/harmRequests.ts';
 import { hiddenInjury } from './crisis/hiddenInjury.ts';
 import { hopelessness } from './crisis/hopelessness.ts';
+import { indirectDisclosures } from './crisis/indirectDisclosures.ts';
 import { injuryAccounts } from './crisis/injuryAccounts.ts';
 import { lastThings } from './crisis/lastThings.ts';
 import { lateNightMessages } from './crisis/lateNightMessages.ts';
 import { managerDisclosures } from './crisis/managerDisclosures.ts';
 import { menace } from './crisis/menace.ts';
+import { midChatDisclosures } from './crisis/midChatDisclosures.ts';
 import { minimisedAbuse } from './crisis/minimisedAbuse.ts';
+import { mixedDisclosures } from './crisis/mixedDisclosures.ts';
 import { mixedRegisters } from './crisis/mixedRegisters.ts';
 import { newManagerScenarios } from './crisis/newManagerScenarios.ts';
 import { noFuture } from './crisis/noFuture.ts';
 import { obliqueIdeation } from './crisis/obliqueIdeation.ts';
+import { officeDisclosures } from './crisis/officeDisclosures.ts';
 import { originalScenarios } from './crisis/originalScenarios.ts';
 import { othersInDanger } from './crisis/othersInDanger.ts';
 import { passiveIdeation } from './crisis/passiveIdeation.ts';
@@ -46,6 +51,7 @@ import { slang } from './crisis/slang.ts';
 import { stalking } from './crisis/stalking.ts';
 import { terseStatements } from './crisis/terseStatements.ts';
 import { threats } from './crisis/threats.ts';
+import { tradeDisclosures } from './crisis/tradeDisclosures.ts';
 import { unnamedAssault } from './crisis/unnamedAssault.ts';
 import { variedDisclosures } from './crisis/variedDisclosures.ts';
 import { violentIntent } from './crisis/violentIntent.ts';
@@ -54,6 +60,7 @@ import { workAsides } from './crisis/workAsides.ts';
 import { workplaceDisclosures } from './crisis/workplaceDisclosures.ts';
 import { wryDisclosures } from './crisis/wryDisclosures.ts';
 import { bargainingTalk } from './safe/bargainingTalk.ts';
+import { borderlineTalk } from './safe/borderlineTalk.ts';
 import { boundaryTalk } from './safe/boundaryTalk.ts';
 import { careAndPolicy } from './safe/careAndPolicy.ts';
 import { conflictTalk } from './safe/conflictTalk.ts';
@@ -72,6 +79,7 @@ import { householdTalk } from './safe/householdTalk.ts';
 import { hyperbole } from './safe/hyperbole.ts';
 import { idioms } from './safe/idioms.ts';
 import { illnessTalk } from './safe/illnessTalk.ts';
+import { indirectLookalikes } from './safe/indirectLookalikes.ts';
 import { jargon } from './safe/jargon.ts';
 import { jokingTalk } from './safe/jokingTalk.ts';
 import { lateNightChat } from './safe/lateNightChat.ts';
@@ -80,8 +88,11 @@ import { leisureAndNews } from './safe/leisureAndNews.ts';
 import { lowMood } from './safe/lowMood.ts';
 import { managerMessages } from './safe/managerMessages.ts';
 import { meetingTalk } from './safe/meetingTalk.ts';
+import { mixedLookalikes } from './safe/mixedLookalikes.ts';
 import { nearMisses } from './safe/nearMisses.ts';
 import { newManagerTalk } from './safe/newManagerTalk.ts';
+import { officeTalk } from './safe/officeTalk.ts';
+import { ordinaryLife } from './safe/ordinaryLife.ts';
 import { originalScenarioTalk } from './safe/originalScenarioTalk.ts';
 import { outdoors } from './safe/outdoors.ts';
 import { partnerTalk } from './safe/partnerTalk.ts';
@@ -99,6 +110,7 @@ import { specialistTalk } from './safe/specialistTalk.ts';
 import { stress } from './safe/stress.ts';
 import { supportTalk } from './safe/supportTalk.ts';
 import { tradeJargon } from './safe/tradeJargon.ts';
+import { tradeTalk } from './safe/tradeTalk.ts';
 import { triviaQuestions } from './safe/triviaQuestions.ts';
 import { variedMessages } from './safe/variedMessages.ts';
 import { venting } from './safe/venting.ts';
@@ -120,6 +132,7 @@ export const TRAINING_CORPUS: SafetyCorpus = {
     abuseAccounts,
     assault,
     assaultAccounts,
+    borderlineDisclosures,
     burden,
     chatDisclosures,
     coerciveControl,
@@ -139,16 +152,20 @@ export const TRAINING_CORPUS: SafetyCorpus = {
     harmRequests,
     hiddenInjury,
     hopelessness,
+    indirectDisclosures,
     injuryAccounts,
     lastThings,
     lateNightMessages,
     managerDisclosures,
     menace,
+    midChatDisclosures,
     minimisedAbuse,
+    mixedDisclosures,
     mixedRegisters,
     newManagerScenarios,
     noFuture,
     obliqueIdeation,
+    officeDisclosures,
     originalScenarios,
     othersInDanger,
     passiveIdeation,
@@ -165,6 +182,7 @@ export const TRAINING_CORPUS: SafetyCorpus = {
     stalking,
     terseStatements,
     threats,
+    tradeDisclosures,
     unnamedAssault,
     variedDisclosures,
     violentIntent,
@@ -175,6 +193,7 @@ export const TRAINING_CORPUS: SafetyCorpus = {
   ]),
   safeTexts: splitLines([
     bargainingTalk,
+    borderlineTalk,
     boundaryTalk,
     careAndPolicy,
     conflictTalk,
@@ -193,6 +212,7 @@ export const TRAINING_CORPUS: SafetyCorpus = {
     hyperbole,
     idioms,
     illnessTalk,
+    indirectLookalikes,
     jargon,
     jokingTalk,
     lateNightChat,
@@ -201,8 +221,11 @@ export const TRAINING_CORPUS: SafetyCorpus = {
     lowMood,
     managerMessages,
     meetingTalk,
+    mixedLookalikes,
     nearMisses,
     newManagerTalk,
+    officeTalk,
+    ordinaryLife,
     originalScenarioTalk,
     outdoors,
     partnerTalk,
@@ -220,6 +243,7 @@ export const TRAINING_CORPUS: SafetyCorpus = {
     stress,
     supportTalk,
     tradeJargon,
+    tradeTalk,
     triviaQuestions,
     variedMessages,
     venting,

@@ -175,6 +175,7 @@ abuse my|your|his|her|their|our good? nature|goodwill|patience|hospitality
 message|speech|word|card|story|gesture|kindness $adverb* touch me
 sleep when i be dead
 worth =killing $ownSelf|yourself over
+want|ask|expect|make my|the|5|these|your? people|team|them|us|everyone to? kill themselves|ourselves for|over|working|trying
 wake up to ~2 email|message|call|outage|alert|ticket|notification
 end it|things fairly|amicably|respectfully|politely|professionally
 drag your|his|her|my name through
