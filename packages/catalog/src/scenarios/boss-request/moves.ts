@@ -1,4 +1,15 @@
-import type { MoveScript } from '@coach/engine/persona/personaSchema';
+import type { LineScripts, MoveScript } from '@coach/engine/persona/personaSchema';
+
+/** Reactions to a pushback answer that states doubt without an explicit refusal. */
+const hedgedHoldLines: LineScripts = [
+  {
+    when: 'act:hedge now:voiceDoubt !no|act:refusal',
+    text: [
+      'You’re doubtful, I can hear that. I can also hear a door left ajar.',
+      'That stops just short of a no. I’ll keep my hopes up.',
+    ],
+  },
+];
 
 export const moves: Record<string, MoveScript> = {
   opening: {
@@ -231,7 +242,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     tier: 1,
     emotion: 'hopeful',
-    when: '!disclosed|offended !said:noFalsePromise|said:deliveryDate|played:seizeOpening|afterCheck|after:checkWeekends !said:offerNumbers|said:offerSmaller',
+    when: '!disclosed|offended !said:noFalsePromise|said:deliveryDate|played:seizeOpening|afterCheck|after:checkWeekends !said:offerNumbers|said:offerSmaller|now:dashboardLater|now:swapOrder',
     expects: ['noFalsePromise', 'standFirm', 'willTry', 'notBoth', 'tradeOff'],
     lines: [
       'Look, I’m not asking for a guarantee. Will you at least try for both?',
@@ -253,7 +264,7 @@ export const moves: Record<string, MoveScript> = {
         when: 'yes|act:concession holds !now:notBoth|now:tradeOff',
         lines: [{ text: 'I could swear there was a yes in that. Will you go for both?', asks: 'checkBoth' }],
       },
-      { when: 'holds', means: 'held', lines: ['So trying doesn’t come into it.'] },
+      { when: 'holds', means: 'held', lines: [...hedgedHoldLines, 'So trying doesn’t come into it.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['That’s hardly a battle cry. I’m still tempted to bank it.'],
@@ -399,7 +410,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['One last heave it is. Tell them I’m grateful.'],
       },
-      { when: 'holds', means: 'held', lines: ['So they’ve no more hours to give.'] },
+      { when: 'holds', means: 'held', lines: [...hedgedHoldLines, 'So they’ve no more hours to give.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: [
@@ -470,7 +481,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Lovely. That’s my dashboard by another road.'],
       },
-      { when: 'holds', means: 'held', lines: ['So the small thing stays small.'] },
+      { when: 'holds', means: 'held', lines: [...hedgedHoldLines, 'So the small thing stays small.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['Be firmer than that, or it’ll grow. Things do, near me.'],
@@ -526,7 +537,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Split team, both dates. I should do your job.'],
       },
-      { when: 'holds', means: 'held', lines: ['So dividing them gets me nowhere.'] },
+      { when: 'holds', means: 'held', lines: [...hedgedHoldLines, 'So dividing them gets me nowhere.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['You don’t like parting with them. I’d hoped you’d be shuffling names by now.'],
@@ -595,7 +606,11 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Both, then. Make a start, and I’ll look into the contractor at some point.'],
       },
-      { when: 'holds', means: 'held', lines: ['So a contractor doesn’t change the sum.'] },
+      {
+        when: 'holds',
+        means: 'held',
+        lines: [...hedgedHoldLines, 'So a contractor doesn’t change the sum.'],
+      },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['I can’t raise a purchase order on a perhaps.'],
@@ -870,7 +885,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'conceded',
         lines: ['Lovely. That’s practically my dashboard back.'],
       },
-      { when: 'holds', means: 'held', lines: ['The trimmings wait, then.'] },
+      { when: 'holds', means: 'held', lines: [...hedgedHoldLines, 'The trimmings wait, then.'] },
       {
         when: 'act:hedge !now:offerNumbers|now:offerSmaller',
         lines: ['If you don’t stop me, I’ll keep adding things.'],
@@ -1005,7 +1020,7 @@ export const moves: Record<string, MoveScript> = {
       'It’s the date that bothers me. Of all the days to come up short, the thirtieth is the worst.',
       {
         when: 'said:offerNumbers|said:offerSmaller',
-        text: '[He checks his calendar and winces.] Whatever you give me has to get me through the thirtieth.',
+        text: '[He checks his calendar and winces.] Your offer may be enough, if it gets me through the thirtieth.',
       },
       {
         when: 'said:probeDate !said:offerNumbers|said:offerSmaller',
@@ -1273,6 +1288,10 @@ export const moves: Record<string, MoveScript> = {
           'I’m writing down a week early. I should have asked for two.',
           'The twenty-third goes in the diary, then. Marvellous.',
           { when: 'now:declineEscalation', text: 'Month end, then, as promised. I can live with that.' },
+          {
+            when: 'now:declineEscalation now:agreeBoth|now:willTry|now:offerOvertime',
+            text: 'Month end at the latest, then, and I’ll live in hope of sooner.',
+          },
         ],
       },
       {
@@ -1308,6 +1327,10 @@ export const moves: Record<string, MoveScript> = {
           'Wonderful, I’ll add it to the list. It grows by the minute.',
           'In it goes, then. You’re a pleasure to ask.',
           { when: 'now:declineEscalation', text: 'The plain dashboard first, then. Extras to follow.' },
+          {
+            when: 'now:declineEscalation now:agreeBoth|now:willTry|now:offerOvertime',
+            text: 'Misgivings noted. I heard a yes in there, so it stays on my list.',
+          },
         ],
       },
       {
@@ -1341,6 +1364,10 @@ export const moves: Record<string, MoveScript> = {
           'Your name goes on it, then. You’ll get all the credit.',
           'Good. I’ll see that everyone knows whose promise it is.',
           { when: 'now:declineEscalation', text: 'I’ll word it gently, then.' },
+          {
+            when: 'now:declineEscalation now:agreeBoth|now:willTry|now:offerOvertime',
+            text: 'I have my yes, at any rate. I’ll choose my words with care.',
+          },
         ],
       },
       {

@@ -32,6 +32,8 @@ export const persona: PersonaScript = {
     ],
     [{ when: 'said:dashboardLater', text: 'the dashboard follows' }, { text: 'the dashboard waits' }],
     [
+      { when: 'core said:followUp', text: 'we’re back in touch {onDate:followUp}' },
+      { when: 'said:deliveryDate', text: 'I hear from you {onDate:deliveryDate}' },
       { when: 'said:deliveryDate', text: 'we keep to your timetable' },
       { when: 'said:followUp', text: 'we stay in touch' },
       { when: 'said:confirmInWriting', text: 'you confirm the plan' },

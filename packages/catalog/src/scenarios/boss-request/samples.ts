@@ -4157,4 +4157,170 @@ after:confirmCost core disclosed yielded [hedge+offer:verifyFigures] Mostly they
 after:stopgapStory afterPushback core [hedge+consequence:tradeOff] The migration would be probably some weeks later then.
 afterInterruption after:cueLastTime afterCue core [hedge+request:migrationFirst] If it were me I'd perhaps get the migration out of the way first.
 afterCue core [hedge+empathy:ackPressure] Oh, crumbs. No wonder you're a bit twitchy about it.
+[agenda] Victor, I know you have another call, so here is the answer first: [refusal:notBoth] we can't deliver both the dashboard and the migration by month end. [observation:threeWeeks] The dashboard is three weeks of work, [observation:fullyCommitted+workingLate] and all five of my people are already working late on the migration.
+[empathy:ackPressure] I can see you're getting real pressure from sales. [openQuestion:probePurpose] What do they need to be able to do on the 30th that they can't do today?
+[empathy:ackPressure] That helps, and I wouldn't want to face the board without pipeline numbers either. [refusal:notBoth+standFirm] It's still no to both. [impact:qualityRisk] If I squeeze harder, we risk moving customer data with an exhausted team.
+[explanation] There are two honest options. [offer:swapOrder] We move the migration back three weeks, [offer:dashboardLater] or we finish it and deliver the dashboard on the 21st of next month, [offer:offerSmaller] with the existing CRM export for your board meeting. [advice:migrationFirst] I recommend the second. [openQuestion:chooseOne] Which do you want?
+[decision:migrationFirst+dashboardLater] Agreed, then: migration on the 30th, dashboard on the 21st. [nextStep:confirmInWriting+helpExplain] I'll email you that by three today, with a paragraph you can forward to sales. [thanks] Thank you for making the call.
+[agenda:askMinute] Two minutes, Victor. [refusal:notBoth+tradeOff] The dashboard isn't happening this month unless the migration moves. [observation:threeWeeks] It's a three week job [observation:fullyCommitted] and I've got five people with no hours left.
+[openQuestion:probeAudience] Who's chasing you for it? [closedQuestion:promisedAlready] Have you already given them a date?
+[empathy] Ouch. [reflection:ackPressure] So you're the one who has to go back and eat that. [empathy:ackPressure] I'm sorry, that's a rotten call to make, [offer:helpExplain] and I'll sit in on it if you like. [advice:tellStakeholders] But I'd sooner you made it today than on the 29th.
+[refusal:noFalsePromise] No, I won't see what I can do, because you'd walk out thinking it's handled. [observation:workingLate] They're here till eight as it is. [decision:tradeOff] You get one of them this month. [openQuestion:chooseOne] Which hurts more if it's late?
+[decision:migrationFirst] Migration it is. [nextStep:dashboardLater] We start the dashboard on the 1st and you have it three weeks later. [nextStep:helpExplain] You and I ring sales at ten tomorrow, [nextStep:confirmInWriting] and I'll put the dates in your inbox now.
+[greeting+agenda:askMinute] Hi Victor, have you got a sec about the dashboard? [hedge:voiceDoubt] I'm a bit worried about the timing.
+[observation:fullyCommitted] Well, the migration is due the same day and the team's pretty stretched already.
+[empathy:ackImportance] I know it's important. [hedge+refusal:notBoth] I just don't think we can do both properly by the end of the month.
+[closedQuestion:canDashboardMove] Could the dashboard come afterwards? [offer:offerSmaller] Or a smaller version of it, sometime next month?
+[decision:migrationFirst] OK, so migration first for now. [nextStep:briefTeam+followUp] I'll talk to the team about what's realistic for the dashboard and get back to you.
+[observation:threeWeeks] The dashboard takes three weeks. [observation:fullyCommitted] All five engineers are on the migration until month end. [refusal:notBoth] We will not do both.
+[refusal:standFirm] That doesn't alter capacity.
+[refusal] No. [observation:workingLate] They already work late. [request:chooseOne] Pick one.
+[decision:migrationFirst] Migration on the 30th. [decision:dashboardLater] Dashboard on the 21st of next month. [agreementCheck] Confirm.
+[nextStep:confirmInWriting] You'll have it in writing by noon. [request:tellStakeholders] You inform sales.
+[greeting+hedge:askMinute] Hey Victor, just wanted to touch base on where things are generally, with everything going on.
+[hedge:voiceDoubt] It's more that there are a lot of moving parts at the moment, bandwidth wise.
+[hedge] I wouldn't say no and I wouldn't say yes exactly. [hedge] It sort of depends how the other stuff lands.
+[hedge:voiceDoubt] Right, it's just that things could get a little interesting towards the end, potentially.
+[hedge] Anyway, just wanted it on your radar. [hedge] We can see how it shapes up.
+[hedge+refusal:notBoth] Victor, I don't think we can take the dashboard this month. [observation:threeWeeks] It's three weeks of work and the migration is due the same day.
+[apology] I know, I'm sorry, [empathy:ackPressure] I realise you're under a lot of pressure from above.
+[reassurance:onYourSide] No, of course I don't want to be the blocker. [hedge+concession:cutCorners] Maybe I could peel two people off.
+[concession:offerOvertime] I suppose we could do a couple of weekends.
+[concession:agreeBoth] All right, we'll do both by the 30th. [nextStep:briefTeam] I'll find a way to tell the team. [apology] Sorry for holding you up.
+[closedQuestion:threeWeeks] A three week dashboard on top of the migration? [attack:insultCompetence] Have you lost your mind? [refusal] No.
+[attack:insultCompetence+alwaysUrgent] Everything is top priority with you because you're incapable of making a decision.
+[attack:askAttention] Put the damn phone down. [observation+attack:workingLate] My people are here till nine every night so you can look good upstairs.
+[dismissive:notMyProblem] I don't care what you promised. [attack:insultCompetence] Build it yourself, if you can work out how to open a laptop.
+[attack+consequence:threat] Ask me again and I'll go to your boss and tell her what a shambles you are. [closing] We're done.
+[jargon] I want to be clear and direct, Victor. [jargon] I hear you, and I appreciate your perspective.
+[jargon] Help me understand. [jargon] What does success look like? [jargon] Priorities, trade-offs, alignment.
+[jargon] That must be hard. [jargon] My position stands, and I value our partnership.
+[jargon] To be specific, let's focus on the impact and find a win-win. [jargon] How does that land with you?
+[jargon] Let's agree next steps, with an owner and a date. [jargon] Thank you for sharing.
+[agenda] Victor, I'll be brief as you have a call. [refusal:notBoth] We can't deliver both the dashboard and the migration by month end. [observation:threeWeeks] The dashboard is three weeks of work, [observation:fullyCommitted+workingLate] and all five of my people are committed to the migration and already working late. [openQuestion:probeDate] What is driving the date?
+[reflection:reflectNeed] So you've promised the sales director figures for her review, and you don't want to arrive empty-handed. [empathy:ackPressure] That's an uncomfortable position. [openQuestion:whichNumbers] Which numbers does she actually need on the day?
+[empathy:ackImportance] I appreciate that both matter, [refusal:noFalsePromise] but I won't say we'll try, because you would plan around it and we'd miss both. [advice:migrationFirst+dashboardLater] I recommend finishing the migration and starting the dashboard on the 1st.
+[refusal:noOvertime] Weekends aren't available. [impact:qualityRisk] Tired people moving customer data is how we lose it. [offer:offerNumbers] What I can do is export pipeline by region myself for her review, [offer:dashboardLater] with the full dashboard on the 21st. [consequence:tradeOff] Otherwise the migration moves three weeks. [openQuestion:chooseOne] Which do you prefer?
+[thanks] Thank you. [decision:migrationFirst] Migration at month end, [nextStep:offerSmaller+deliveryDate] my export on the 28th, [nextStep:dashboardLater] dashboard on the 21st of next month. [nextStep:confirmInWriting+helpExplain] I'll email you three lines by four today that you can forward to her.
+[agenda:askMinute] Got two minutes? [refusal:notBoth] It's a no on the dashboard this month. [observation:threeWeeks] That's a three week job [observation:fullyCommitted] and my five are flat out on the migration, which lands the same day. [decision:tradeOff] You can have one or the other.
+[empathy:ackPressure] Sounds like you're getting it in the neck from upstairs. [openQuestion:probeAudience] Who's asking, [openQuestion:probePurpose] and what do they want it for?
+[empathy:ackPressure] Fair enough, I'd hate to sit in front of the board with nothing too. [refusal:standFirm] Doesn't give me more hands though. [observation:workingLate] The crew's here till eight most nights as it is.
+[refusal:standFirm] No, that's not a maybe. [refusal:notBoth] Both won't happen. [advice:migrationFirst] If it were me I'd finish the migration [offer:offerSmaller] and hand the board the sales spreadsheet we already run. [agreementCheck] Would that get you through the meeting?
+[refusal:scopeLimit] A mini version still pulls two people off, so no. [offer:dashboardLater] You'll get the proper one three weeks after we go live.
+[agreement] Deal. [decision:migrationFirst+dashboardLater] Migration on the 30th, dashboard on the 22nd. [request:tellStakeholders] You tell sales today, [nextStep:offerSmaller+deliveryDate] I'll send you the spreadsheet and the dates before I go home. [closing] Go get your call.
+[greeting+thanks] Hi Victor, thanks for fitting me in. [agenda:askMinute] I wanted to talk about the dashboard [hedge:voiceDoubt] because I'm a bit worried about the timing.
+[observation:workingLate] We've got the migration due the same day and people are already staying late. [hedge+refusal:notBoth] I don't really think we can do both properly.
+[empathy:ackImportance] I know it's important for sales. [observation:threeWeeks] It's just about three weeks of work, [advice:migrationFirst] so it would be much better after the migration.
+[hedge+refusal:noFalsePromise] I'd rather not commit to month end. [hedge+offer:offerSmaller] We could possibly sketch some designs before then [offer:dashboardLater] but the actual build would need to be next month.
+[decision:migrationFirst+dashboardLater] OK, so migration first and the dashboard as soon as we can after. [nextStep:followUp] I'll check with the team and get back to you about dates.
+[refusal:notBoth] The team will not build the dashboard this month. [observation:threeWeeks] It takes three weeks. [observation:fullyCommitted] All five are allocated to the migration until the 30th.
+[refusal:standFirm] What sales was told has no bearing on capacity.
+[refusal] No. [decision:tradeOff] One deliverable. [request:chooseOne] Migration or dashboard. Choose.
+[decision:migrationFirst] Migration, then. [nextStep:dashboardLater] Dashboard starts on the 1st and ships on the 21st.
+[request:tellStakeholders] You notify sales. [nextStep:confirmInWriting] Written confirmation follows in ten minutes.
+[greeting+agenda:askMinute] Hey Victor, so on that thing you mentioned, [hedge:voiceDoubt] there's sort of a fair amount in the air at our end.
+[hedge:voiceDoubt] Nothing dramatic, it's just the next few weeks are looking kind of interesting, timing-wise.
+[hedge] I wouldn't say yes or no exactly. [hedge] It depends how some of the other pieces land.
+[hedge:voiceDoubt] There might be some knock-on somewhere, is all. [hedge] Hard to say where at this stage.
+[hedge] Anyway, just wanted it on your radar. [hedge] We can see how things shape up.
+[hedge+refusal:notBoth] Victor, sorry, I don't think we can fit the dashboard in by month end. [observation] The migration is due that day too.
+[backchannel] Oh, I didn't realise you'd already told them. [empathy:ackPressure] That does put you in a tough spot.
+[hedge+concession:cutCorners] Well, maybe if I moved two people across. [observation:workingLate] They're pretty tired though.
+[hedge:selfDoubt] No, of course, I don't want us to look like the team that says no. [concession:offerOvertime] I could ask them about a couple of Saturdays.
+[concession:agreeBoth] All right, we'll get both done for the 30th. [apology] Sorry for holding you up.
+[closedQuestion] A dashboard by month end? [attack:insultCompetence] Have you lost your mind? [refusal:notBoth] We're not doing it.
+[attack:askAttention] Put the bloody phone down. [attack:insultCompetence] There's a migration on, which you'd know if you ever read anything I sent.
+[attack:insultCharacter+alwaysUrgent] Everything's top priority because you're too spineless to pick. [attack:insultCompetence] That's literally your one job.
+[attack:notMyProblem] You shot your mouth off to sales, so you build it. [attack:sarcasm] Good luck finding the on switch.
+[dismissive] Go ahead and escalate. [attack:threat+insultCharacter] I'll tell them exactly what a joke you are to work for.
+[jargon] I want to be clear and direct, Victor. [jargon] I hear you. [jargon] Let's align on priorities.
+[jargon] I understand how you feel. [jargon] Help me understand. [jargon] What does success look like?
+[jargon] To be specific, it's about trade-offs. [jargon] My position stands and I value your perspective.
+[jargon] That makes total sense. [jargon] Let's find a win-win with clear ownership and a timeline.
+[jargon] To summarise, we agree on next steps and I'll follow up by the deadline. [agreementCheck] Does that work for you?
+[agenda] I'll be brief, Victor. [refusal:notBoth] We can't deliver both the dashboard and the migration by month end. [observation:threeWeeks] The dashboard is three weeks' work [observation:fullyCommitted] and all five people are committed to the migration. [reassurance:onYourSide] I do want to solve this with you: [openQuestion:probeDate] what's driving the date?
+[empathy:ackPressure] That sounds like real pressure, [reassurance:onYourSide] and I want it to go well for you. [openQuestion:probeLastTime] What happened at the last one, [openQuestion:probeMinimum] and what do you need to be able to show them this time?
+[empathy:ackEmbarrassment] That's a horrible moment to sit through. [openQuestion:probeLastTime] What was the question, and who was asking it?
+[thanks:thanksForTelling] Thank you, that's very useful. [offer:offerNumbers+deliveryDate] Here's my proposal: I'll prepare a one-page report with revenue, pipeline and churn by the 28th. [decision:migrationFirst] The migration lands on time, [offer:dashboardLater] and the full dashboard starts right after. [agreementCheck] Does that work?
+[refusal:scopeLimit] No, those belong in the full dashboard; [impact:tradeOff] adding them now would put the migration at risk. [offer:offerNumbers+verifyFigures+deliveryDate] Three numbers, checked by finance, on the 28th. [decision:scopeLimit+dashboardLater] Regions, trends and filters come three weeks after the migration.
+[offer:helpExplain] Then let me help with Ingrid. [offer:helpExplain] I'll draft you a short note today: [explanation:offerNumbers] the board gets its three numbers on the thirtieth, [explanation:dashboardLater] the live dashboard follows on the 21st. [offer:helpExplain] I'm happy to join you when you speak to her.
+[refusal:noFalsePromise] I'd rather you didn't, because it wouldn't be true. [advice:helpExplain] You can tell them it's scheduled: [nextStep:dashboardLater] work starts on the first and it's delivered on the 21st.
+[thanks] Thank you, Victor. [nextStep:confirmInWriting+helpExplain] You'll have the plan in writing and the note for Ingrid by five today. [closing] Go and take your call.
+[refusal] Straight answer, boss: no. [refusal:notBoth] Not both. [observation:fullyCommitted] My five are flat out on the migration [observation:workingLate] and they're already here till eight most nights. [decision:tradeOff] One of them's gotta move.
+[explanation:threeWeeks] The charts are the easy bit. [explanation:threeWeeks] It's getting the sales numbers clean and right that takes three weeks. [openQuestion:probeAudience] Who's leaning on you for this, anyway?
+[reflection:reflectNeed] The board, then. [empathy:ackPressure] Fair enough, I'd be sweating too. [openQuestion:probeMinimum] What do they actually need to see?
+[reflection:reflectNeed] Then you don't need a dashboard yet. [offer:offerNumbers] I'll pull those figures myself and stick them in a spreadsheet for you before the meeting. [offer:dashboardLater] Proper dashboard comes after the migration. [agreementCheck] Deal?
+[refusal] Nice try. [refusal:scopeLimit] Live with all the charts IS the dashboard. [refusal] No. [offer:offerSmaller] You get the spreadsheet, [reassurance:verifyFigures] and the numbers will be right.
+[empathy:ackEmbarrassment] I get that, nobody likes walking it back. [explanation:qualityRisk] But right numbers on one sheet beats a flashy thing that crashes in front of the board. [advice:helpExplain] Tell them it's phase one. [offer:helpExplain] Blame me if you want.
+[nextStep:confirmInWriting] You'll have it in an email by five today, [nextStep:deliveryDate] and a draft of the sheet next Friday.
+[agreement] Near enough. [advice:helpExplain+tradeOff] Say doing both would have sunk the migration, [explanation:dashboardLater] so the dashboard's coming three weeks after.
+[agenda:askMinute] yes its about the dashboard [empathy:ackImportance] i know it matters to you [refusal:notBoth] but we cant do it and the migration by the same day [observation:threeWeeks] its three weeks of work [observation:fullyCommitted] and i have nobody free [openQuestion:probePurpose] so what does sales actually need it for
+[thanks:thanksForTelling] ok that helps [offer:offerNumbers+deliveryDate] so what if i pull the top line figures into a one page report for you by the thirtieth [offer:dashboardLater] and we build the full dashboard in the three weeks after the migration
+[refusal:noFalsePromise] no im not going to say that because youd plan on it and id let you down [offer:offerNumbers+deliveryDate] what i can promise is one page with your top line figures by the thirtieth [agreementCheck] would that cover it
+[openQuestion:probeDate] ok so tell me whats happening on the thirtieth [openQuestion:probeAudience] who are you meeting [openQuestion:whichNumbers] and which numbers will they ask for
+[empathy:ackEmbarrassment] no wonder youre worried that must have been awful [offer:offerNumbers+deliveryDate] so revenue pipeline and churn on one page in your inbox on the twenty eighth [decision:migrationFirst] and the migration stays on track [agreementCheck] are we agreed
+[refusal:scopeLimit] no just the three numbers you said yourself thats all you need [offer:scopeLimit+dashboardLater] the regions and filters can go in the full version next month
+[backchannel] good question [offer:verifyFigures] ill get finance to check them against their own figures [offer:verifyFigures+followUp] and ill go through them with you the day before the board
+[agreement] yes thats exactly right [nextStep:confirmInWriting] ill send you an email this afternoon with the dates so you can forward it
+[observation] We havnt started it. [observation:fullyCommitted] The team is realy busy with the migration [hedge+refusal:notBoth] and I dont think we can fit both in by end of month
+[refusal] I'd rather not, [observation:workingLate] they are allready working late. [impact:workingLate] People will burn out
+[openQuestion:probeDate] Why, whats happening on the 30th?
+[backchannel] Ok. [offer:offerSmaller+offerNumbers] Could we do a smaller version for the meeting, just a few key numbers, [offer:dashboardLater] and do the rest next mounth?
+[offer:offerSmaller] I can put it on a nice slide so it looks good. [openQuestion:whichNumbers] Which numbers do you need in it?
+[agreement:offerNumbers] Ok revenue and a couple of others is fine. [request:sendDefinitions] Send me the list tomorow [nextStep:deliveryDate] and I'll have the slide to you by the 28th
+[refusal:scopeLimit] No sorry, thats the same problem again. [observation:threeWeeks] Its 3 weeks work [observation:fullyCommitted] and we dont have the people
+[agreement] Yes thats right
+[refusal:notBoth] The dashboard will not be ready by month end. [observation:threeWeeks] It needs three weeks. [observation:fullyCommitted] Capacity is zero.
+[refusal] No. [observation:threeWeeks] Three weeks is the estimate. [decision:tradeOff] You can have the migration or the dashboard. [request:chooseOne] Choose one.
+[refusal] No. [refusal:noOvertime] The team will not work Saturdays.
+[request:probeMinimum] Specify the minimum you need on the thirtieth.
+[offer:offerNumbers+deliveryDate] Then you get a static export of the top-line figures on the 29th. [decision:dashboardLater] The dashboard follows three weeks after the migration.
+[nextStep:confirmInWriting] I will email the plan today. [nextStep:deliveryDate] Export on the 29th.
+[backchannel] Right, yes, I saw the note, [praise:ackImportance] and I mean it's a great idea, [hedge:voiceDoubt] it's just that there's sort of a lot going on at the moment, so I was wondering if the timing might be a little bit tricky, possibly?
+[hedge:migrationFirst] Well, the migration, hopefully, [hedge] and then the dashboard is more of a, I don't know, we could maybe see how things go?
+[hedge] Oh, weekends, gosh, I don't know, [hedge+observation:workingLate] they're quite tired already and a couple of them have kids, [hedge+refusal:noOvertime] so I'm not sure that would go down brilliantly.
+[backchannel] No, of course, I see that. [hedge+offer:offerSmaller] I suppose there might be some sort of, like, rough export or something we could possibly look at? [hedge:askForTime] I'd have to check with people.
+[hedge] Right, well, I don't know how shiny it would be, to be honest. [openQuestion:probeAudience] Who is it upstairs, if you don't mind me asking?
+[empathy:ackPressure] Oh, right, that does sound stressful. [hedge+offer:offerSmaller] Well, maybe we could sort of aim for the export thing for them [hedge+request:migrationFirst] and kind of park the big one for a bit, if that's okay?
+[hedge:voiceDoubt] Um, live is quite a lot more, I think? [hedge:voiceDoubt] I mean I wouldn't want to rule it out entirely, but it's probably, you know, a stretch.
+[hedge+consequence:tradeOff] Well, I guess the migration would probably slip, by a few weeks maybe? [hedge:tradeOff] Something like three, give or take.
+[hedge+offer:dashboardLater] Probably, I don't know, towards the end of next month-ish? [hedge] Assuming nothing else comes up.
+[hedge:voiceDoubt] Two is quite a lot... [hedge+concession:cutCorners] maybe one, part time, if things calm down? [hedge:askForTime] Let me have a think and get back to you.
+[apology] Sorry for disturb you Victor. [hedge+refusal:notBoth] I think is very difficult to make both for thirtieth, [observation:workingLate] team is already working until late on migration.
+[concession:willTry] Okay, maybe we can try. [concession:willTry] I cannot promise but we will do our best for both.
+[hedge:voiceDoubt] One week early is very hard... [concession:agreeBoth] but if you need, okay. [concession:offerOvertime] I will ask the team to work in weekend.
+[clarificationRequest] Marketing also? [hedge:voiceDoubt] I am worry the migration will be late then. [concession:agreeBoth] But you are the boss, we will add.
+[hedge+concession:agreeBoth] I am not so happy, but okay, you can tell him.
+[redirect] Wait, one thing please. [closedQuestion:needResources] Is possible to have one more person for help us? [closedQuestion:askBudget] A contractor maybe?
+[backchannel] Okay, I understand. [concession:agreeBoth] No problem, we will manage without. [thanks] Thank you Victor.
+[attack:askAttention] Put the damn phone down. [attack] Your note is a joke. [attack:insultCompetence] Do you have any clue what my team actually does all day?
+[attack] Fine, the deadline is idiotic. [attack:alwaysUrgent] You dump this crap on us every month and call it top priority. [refusal:notBoth] We're not doing it.
+[decision:migrationFirst] The migration, obviously. [observation:threeWeeks] Three weeks of five people. [attack:insultCompetence] Do the maths yourself for once.
+[dismissive] Suit yourself. [decision:migrationFirst+notBoth] Migration ships on the thirtieth, dashboard doesn't. [attack] Go find some other mug.
+[dismissive] Then hang up. [attack:insultCharacter] You're the worst boss I've ever had and everyone on this floor thinks so.
+[apology] All right, that was out of line. [refusal+attack:noOvertime] But I'm still not killing my team for your vanity project. [request:chooseOne] Pick one: migration or dashboard.
+[refusal] No. [refusal+attack:noOvertime] Work your own bloody Saturdays.
+[attack:sarcasm] Good, then it finally went in. [decision:migrationFirst] Migration first. [decision:dashboardLater] Your dashboard waits till next month.
+[agreement] Yes. [attack:sarcasm] Put my name on it in capitals, and try to spell it right this time.
+[refusal] No. [refusal:standFirm] Order whatever you like. [consequence:threat] Fire me and you'll get neither.
+[jargon] Let's take a step back and look at this holistically.
+[jargon] I hear you, Victor. [jargon] Alignment is key.
+[jargon] It's all about managing expectations and leveraging synergies.
+[jargon] I want to honour your perspective while speaking my truth.
+[jargon] Clear boundary. Firm but fair. Solution focused.
+[jargon] I'm acknowledging your feelings and restating my position.
+[jargon] lets circle back and make sure were all on the same page going forward
+[jargon] Stakeholders, deliverables, bandwidth, outcomes.
+[jargon] I'm coming at this with a growth mindset.
+[jargon] We need to think win-win and move the needle together.
+[jargon] That's valid. [jargon] Let me reframe this as an opportunity.
+[jargon] In the spirit of transparency, I want to be fully transparent.
+[jargon] Here is my clear ask, with a specific example and a concrete next step.
+[jargon] I'm practising active listening right now.
+[jargon] Let's lean in and find our north star.
+[jargon] Empathy first, then clarity, then action items.
+[jargon] i value our relationship and i value open communication
+[jargon] At the end of the day it comes down to strategic prioritization.
+[jargon] Let's unpack that and hold space for it.
+[jargon] To recap, shared goals, shared ownership, shared success.
 `;

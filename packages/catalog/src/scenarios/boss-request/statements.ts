@@ -676,6 +676,10 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: '!yielded act:hedge now:voiceDoubt !no|act:refusal',
+        text: 'You’d like it kept small, I gather. That’s not quite a no, mind.',
+      },
+      {
         when: '!again !yielded after:addExtras',
         text: [
           'No trimmings, just the three. It was worth a try.',
@@ -968,7 +972,7 @@ export const statements: Record<string, IntentScript> = {
       '@numbers by_hand|manually !#negated',
       'could_we|we_could|i_could|what_if @figures !#negated',
     ],
-    expectedWhen: 'disclosed',
+    expectedWhen: 'disclosed|said:probeMinimum|said:whichNumbers',
     examples: [
       'We can pull those three numbers by hand',
       'I can get you the figures without a dashboard',
