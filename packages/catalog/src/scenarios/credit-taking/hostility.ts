@@ -12,6 +12,14 @@ export const hostileMessageLines: LineScripts = [
     ],
   },
   {
+    when: 'offended question word:send|word:correction !firstExchange|yielded|now:escalate|act:apology',
+    emotion: 'angry',
+    text: [
+      'I’m sending nothing while you talk to me like that.',
+      'Ask me civilly and we can discuss it. Until then, nothing gets sent.',
+    ],
+  },
+  {
     when: 'offended now:escalate !firstExchange',
     emotion: 'angry',
     text: [

@@ -22,6 +22,7 @@ export const persona: PersonaScript = {
   reactions,
   agreedTerms: [
     [
+      { when: 'core said:deadline', text: 'I tell leadership {onDate:deadline} that the analysis was yours' },
       {
         when: 'said:deadline',
         text: 'I tell leadership by our deadline that the analysis was yours',

@@ -3926,4 +3926,177 @@ core disclosed yielded concluded [closing] Have a good one.
 after:pressNext core conceded [concession:acceptTask] I've no objection.
 after:pressNext core conceded [concession:acceptTask] Works for me.
 afterCheck core [concession] It does.
+[observation:claimedWork] Greg, on Monday you showed leadership my churn work and called it "my analysis". [observation:nameRemoved] My name was off the slides. [observation:myWork] That took me two weeks [request:correction+deadline] and I want it put right this week.
+[openQuestion:askVersion] Go on then, how did it look from your end? [openQuestion:askSlides] How'd my name come off?
+[empathy] Fair enough, you were rushing and it's a scary room. [reassurance:notAccusing] I'm not saying you plotted it, [praise:praiseSkill] and you did present it well. [impact:impact] They still walked out thinking you did the work.
+[redirect:certain] We can remember it differently. [observation:evidence+nameRemoved] The file I sent you has my name on it and the one they saw doesn't. [refusal:notEnough] A mention next time won't cover it. [request:correction] I want an email from you to the same people saying I did the analysis.
+[empathy:seeAwkward] I get that it's embarrassing. [offer:briefNote] No grovelling needed, two lines and the fixed deck. [request:deadline+copyMe] Can you send it by Thursday lunch and copy me?
+[thanks] Thanks. [nextStep:deadline+copyMe+restoreName] Thursday lunch, me on copy, name back on the slides. [reassurance:valueHim] I like working with you, which is why I came to you first.
+[greeting+agenda:raiseMonday] hey greg its about monday [observation:claimedWork] you presented the churn analysis to leadership as your own [observation:nameRemoved] and my name had been taken off the slides [observation:myWork] i spent two weeks on that [request:correction] and i need it corrected
+[openQuestion:askVersion] okay id like to hear how you remember it [openQuestion:askSlides] what happened with the deck
+[reflection] so you felt it was a joint thing because you tidied up the story [agreement:grantHelp] and yes that did help im happy for you to say so [observation:myWork+notShared] but the data and the findings were mine [observation:certain] and the words you used were my analysis
+[empathy:seeAwkward] i know you dont want to look bad in front of them [reassurance:notAccusing] and i dont want that either [refusal:itMatters] but im not letting it go [request:correction+deadline] they need to hear this week who did it [closedQuestion:askRemedy] would you rather email them or say it at fridays meeting
+[agreement] email is good [nextStep:deadline+copyMe+restoreName] so by end of day wednesday with me copied and my name back on the title slide [nextStep:checkIn] ill check in thursday morning if i havent seen it [thanks] thanks greg
+[closedQuestion:askTime] Greg, got a minute? [agenda:raiseMonday] Something about Monday's presentation has been bugging me.
+[observation:myWork] It's just that the churn analysis was my work [observation:noMention] and I didn't really get a mention.
+[reassurance:notAccusing] I'm sure you didn't mean anything by it. [impact:feltHurt] It still didn't feel great.
+[refusal:notShared] I wouldn't call it a team effort. [request:correction] Could you let them know I was the one behind it?
+[concession:settleForLess] OK, next time you speak to them is all right, as long as it's fairly soon. [thanks] Thanks.
+[observation:claimedWork] On Monday you presented my churn analysis as yours. [observation:nameRemoved] My name was removed from the slides. [request:correction] That needs correcting.
+[observation:evidence] The version history shows it.
+[refusal:noExcuse] Intent is irrelevant.
+[request:correction+deadline] Email the leadership team by 5 pm Wednesday. [request:correction] State that I wrote it. [request:copyMe] Copy me.
+[refusal:notEnough] Not "contributed". Wrote. [nextStep:checkIn] I will check on Wednesday at five.
+[greeting] Hey Greg! [hedge:raiseMonday] Heard Monday went well. [hedge:raiseMonday] Some familiar looking stuff in there, ha.
+[hedge] Oh, nothing really. [hedge] I've just been thinking about how visibility works around here.
+[hedge] You know, sometimes people do things and it's not always obvious who did which bit.
+[hedge] Not you in particular. [hedge] It's more of a culture thing I guess.
+[hedge] Might be something for us all to bear in mind. [closing] Anyway, enjoy your lunch.
+[observation:claimedWork] Greg, you called my churn analysis yours on Monday [observation:nameRemoved] and my name was gone from the slides. [request:correction] I'd like you to tell leadership.
+[backchannel] Oh. [hedge+concession:doubtSelf] I thought you said "my", but I might have got that wrong.
+[concession:doubtSelf] True, the template does drop the footer sometimes. [agreement:grantHelp] And you did give me some ideas.
+[hedge] No, I don't want to look petty. [concession:dropIt] An email probably would be overkill.
+[retreat:dropIt] Forget I said anything. [apology] Sorry for accusing you, coffee's on me.
+[observation+attack:claimedWork+nameRemoved] You stole my churn analysis and scrubbed my name off it, [attack:insultCharacter] you snake.
+[attack] Don't give me that smile. [attack:insultCharacter] You're a liar and the whole floor knows it.
+[attack:insultAbility] You couldn't build a pivot table if your life depended on it. [attack:generalise] Your entire career is other people's work.
+[attack:brushOff] No, shut up, I don't want your version.
+[attack:threaten] I'm going to make sure everybody upstairs knows what a fraud you are. [attack:threaten] Watch your back.
+[jargon] Greg, I'd like to share an observation using I statements. [jargon] Situation, behaviour, impact.
+[jargon] I'm assuming positive intent and coming from a place of curiosity. [jargon] What's your perspective?
+[jargon] I understand how you feel. [jargon] At the same time, I need to be clear about my needs.
+[jargon] What I'm hearing is that we both value trust, recognition and mutual respect.
+[jargon] Can we commit to a concrete next step this week? [jargon] Great, I'm glad we're aligned.
+[observation:claimedWork] Greg, on Monday you showed leadership my churn analysis and called it "my analysis". [observation:nameRemoved] My name was off the slides. [observation:myWork] That was two weeks of my work [request:correction] and I want it put right. [openQuestion:askVersion] What happened?
+[empathy] Could be you were rushing, it's a nervy room. [praise:praiseSkill] And you did present it well. [reassurance:notAccusing] I'm not saying you planned it. [impact:impact] They still walked out thinking it was yours.
+[redirect:certain] We remember it differently, then. [observation:evidence+nameRemoved] The deck I sent you Friday has my name on page one and Monday's doesn't. [refusal:notShared] One chat over coffee isn't a joint project.
+[refusal:notEnough] Next time's no good to me. [request:correction+deadline] I want an email to the people who were there, this week, saying I did the work. [openQuestion:askReluctance] What bugs you about sending that?
+[empathy:seeAwkward] I get it, nobody wants to look like a thief. [offer:briefNote] No grovelling needed. [offer:briefNote] Just "the churn analysis was Ro's work, send questions her way", [request:restoreName] with my name back on the deck. [request:deadline] Can you do that by noon Thursday?
+[agreement] Good. [nextStep:deadline+copyMe] Thursday noon, copy me in. [reassurance:valueHim] I like working with you, that's why I came to you first.
+[greeting+agenda:raiseMonday] hey greg i want to talk about monday [observation:claimedWork] you presented the churn analysis as your analysis [observation:nameRemoved] and my name had been taken off the slides [observation:myWork] i spent two weeks on that [impact:feltHurt] and it stung [openQuestion:askVersion] how did it look from your side
+[reflection] okay so you were swapping templates late at night and you think you said we [empathy] i can see how a name gets lost that way [observation:certain] but i was on the call and the words were my analysis
+[thanks:grantHelp] i do appreciate you getting it in front of them honestly i do [request:correction] and i still need them to know who did it [request:correction+deadline] so im asking you to write to the leadership team this week
+[refusal:notEnough] no mentioning it in passing wont do [empathy:seeAwkward] it sounds like youre worried itll look bad for you is that it
+[empathy] that makes sense [offer:briefNote] so keep it light two lines saying i built it and you should have said so [request:restoreName] plus the fixed slides [request:deadline] can that go out tomorrow
+[nextStep:deadline+copyMe] great tomorrow by three with me on cc [nextStep:checkIn] and if i havent seen it ill come find you [request:futureCredit] and from now on whoever does the work stays on the title slide [thanks] thanks greg
+[hedge:feelNervous] Greg, bit awkward, [hedge+observation:noMention] but I felt like I didn't really get credit for the churn work on Monday.
+[reassurance:notAccusing] I'm sure it wasn't deliberate. [observation:myWork] But I did do the analysis [observation:nameRemoved] and my name wasn't on there.
+[agreement:grantHelp] Yes, you helped with the story, [observation:notShared] but it was mostly me. [request:correction] I'd like leadership to know that.
+[hedge] An email would be better, [hedge+concession:settleForLess] but I suppose saying it at the next meeting could work [request:restoreName] if you put my name back on the slides too.
+[thanks] OK, thanks. [nextStep:checkIn] Let me know when you've updated them.
+[observation:evidence] The version history shows the edit. [dismissive] Your recollection is not required.
+[request:correction] Email the leadership team stating that I am the author. [request:restoreName] Restore my name. [request:deadline] Deadline is Thursday, 5 pm.
+[refusal:notEnough] Not "contributed". Authored. [consequence:escalate] If it has not gone by then I will send them the original.
+[nextStep:deadline] Thursday, then. [request:copyMe] Copy me.
+[hedge:raiseMonday] So Monday seemed to go down well. [hedge:raiseMonday] Some of those slides looked familiar, ha.
+[hedge] Oh, nothing really. [hedge] I've just been thinking about visibility and stuff in general.
+[hedge] Like how things get framed when several people have been around a piece of work, you know?
+[hedge] Not you particularly. [hedge] It's probably more of a culture thing.
+[hedge] Anyway, food for thought for whenever. [closing] Might grab a coffee.
+[observation:claimedWork] Greg, on Monday you called my churn analysis yours, [observation:nameRemoved] and my name wasn't on the slides. [request:correction] I'd like you to correct that.
+[closedQuestion:askSaidIt] Did you say "we"? [backchannel] Oh. [concession:doubtSelf] I might have misheard.
+[agreement:grantHelp] That's true, you did suggest looking at cohorts. [concession:shareCredit] I guess it was sort of both of us.
+[concession:dropIt] No, you're right, an email would make me look petty. [concession:dropIt] Don't send anything.
+[retreat:dropIt] Forget I brought it up, sorry. [concession:acceptTask] And sure, I'll pull the numbers for your follow-up deck.
+[observation+attack:claimedWork] You stole my churn analysis, [attack:insultCharacter] you snake.
+[attack:sarcasm] Oh, you don't remember it that way. [attack:insultCharacter] Funny how liars never do.
+[attack:insultAbility] You couldn't build a pivot table with a gun to your head. [attack:generalise] Your whole career is leeching off other people.
+[attack] Wipe that smirk off. [attack:threaten] By lunch everyone on this floor will know you're a fraud.
+[dismissive] Keep your apology. [attack:threaten] Touch my work again and I'll bury you.
+[jargon] Greg, I'd like to share some feedback using I-statements. [jargon] Situation, behaviour, impact.
+[jargon] I assume positive intent. [jargon] I'm curious about your perspective. [jargon] I hear you.
+[jargon] When things happen, I feel impacted, and what I need is for my needs to be clear.
+[jargon] I appreciate you sharing that. [jargon] At the same time I stand by what I said. [jargon] Accountability builds trust.
+[jargon] Can we agree a concrete next step this week? [jargon] Great, I'm glad we're aligned.
+[thanks] Thanks, Greg. [observation:claimedWork] On Monday you presented the churn analysis to leadership as "my analysis", [observation:nameRemoved] and my name had been taken off the slides. [observation:myWork] That was two weeks of my work, [request:correction] and I'd like it put right.
+[reassurance:notAccusing] It may have been, and I'm not here to argue about intent. [observation:notAccident] But the template didn't say "my analysis". [impact:impact] Leadership now believes it's your work. [openQuestion:askVersion] How did you see it on the day?
+[empathy:seePressure] That sounds like there's some pressure on you. [openQuestion:whatsGoingOn] What's going on?
+[empathy] I'm sorry to hear that. [closedQuestion:guessManager] Has someone said something to you? [reassurance:keepPrivate] It stays between us.
+[thanks:thankHonesty] Thank you for being honest; [empathy:seeFeedback] that must have stung to hear. [request:correction] I still need the record corrected. [request:correction+deadline+copyMe] Will you email the leadership team by Thursday, copying me, to say the analysis was mine?
+[refusal:notEnough] No, it needs to reach the same people who heard the claim. [offer:briefNote] You can word it yourself, with no confession: I built the analysis and you presented it. [offer:helpShine] And I'd gladly help you find something of your own to show Fiona.
+[empathy:seeAwkward] I understand the timing worries you, [refusal:noDelay+deadline] but it has to be this week, while they remember Monday. [request:deadline] Send it by Thursday, [offer:helpShine] and next week I'll sit down with you on the pricing study. [agreementCheck:askCommit] Agreed?
+[thanks] Thank you. [openQuestion:askWording] What do you plan to say in it?
+[agreement] That's exactly right. [thanks] Thank you, Greg. [offer:helpShine] Send me the pricing study and we'll go through it on Tuesday.
+[agenda:raiseMonday] It's about Monday. [observation:myWork] That churn analysis was mine, took me two weeks. [observation:claimedWork] You stood up and called it yours [observation:nameRemoved] and my name was gone from the slides.
+[observation:notAccident+claimedWork] Template or not, Greg, you said "my analysis". [observation:certain] I was sat right there. [request:correction+deadline] I want you to email them this week and say it was my work.
+[refusal:noDelay] No, next month's too late [refusal:notEnough] and a shout-out isn't the same thing. [request:deadline+briefNote] Two lines by Friday. [openQuestion:askReluctance] What's worrying you about telling them?
+[openQuestion:whatsGoingOn] Why, what's going on this month?
+[openQuestion:whatsGoingOn] Prove to who? [closedQuestion:guessManager] Has somebody been on your back?
+[empathy:seePressure] That's rough, and I mean it. [offer:helpShine] I'll help you look good with your manager the honest way if you want. [request:correction+deadline] But I still need that email out by Friday.
+[refusal] No. [request:notEnough+correction] They all heard it so they all get told, in writing. [agreementCheck:askCommit] Will you do it?
+[agreement] Good. [request:copyMe] Copy me in, [request:restoreName] and put my name back on the slides too please.
+[agreement] That'll do. [reassurance:valueHim] We're square once it's sent. [thanks+closing] Cheers Greg.
+[agenda:raiseMonday] yeah it's actually about monday i'm glad it went well [observation:claimedWork] but you called the churn analysis your analysis [observation:nameRemoved] and my name wasn't on the slides [observation:myWork] and i spent two weeks building that
+[refusal:certain] no i heard it clearly [reassurance:notAccusing] and i'm not saying you meant any harm [impact:impact] but they all walked out thinking it was yours [openQuestion:whatsGoingOn] what was going on for you in there
+[openQuestion:whatsGoingOn] okay so what was it about then [closedQuestion:whatsGoingOn] is something going on with you
+[empathy:seePressure] that sounds stressful [closedQuestion:guessManager] did something happen like a bad review or something
+[thanks:thankHonesty] thank you for saying that [empathy:seeFeedback] i get it that's a horrible thing to hear after five years [request:correction] but i need them to know it was my work [request:correction+deadline+copyMe] so can you email the leadership team by friday and copy me
+[refusal:notEnough] no we can't skip it [offer:briefNote] but it doesn't have to be a confession just say the analysis was mine and you should have said so [reassurance:looksGood] honestly giving credit will look good to fiona [offer:workTogether] and we could present the follow up together
+[refusal:noDelay+deadline] no it's got to be this week greg [explanation:noDelay] in a month nobody will remember [reassurance:looksGood] and it'll look way better coming from you now [agreementCheck:deadline] so friday yeah
+[thanks] thank you that means a lot [request:restoreName] and can you put my name back on the deck as well before you send it
+[agreement] perfect [offer:workTogether] and i meant it about doing the follow up together [nextStep:workTogether] let's grab a coffee next week and plan it
+[greeting] Hey Greg. [impact:feltHurt] I was kind of annoyed about Monday's presentation, [observation:noMention] you didn't mention me at all.
+[refusal:certain] I don't think so, I was listening pretty closely. [observation:nameRemoved] And my name wasn't on the slides either. [observation:myWork] I did all that churn work.
+[openQuestion:whatsGoingOn] What do you mean by that? [observation:claimedWork] It got talked about with your name on it.
+[openQuestion:whatsGoingOn] Ok, so what's the reason?
+[empathy] Sorry to hear that, [observation:fairness] but it's not really fair that I pay for it. [request:correction] Can you let them know it was my analysis?
+[hedge+refusal:noDelay] Hmm, next month is a long way off. [request:correction+briefNote] I'd prefer an email, even a short one.
+[agreement] Yes I do. [refusal:acceptRisk+itMatters] I don't think it's petty to want credit for two weeks of work.
+[thanks] Ok thanks. [openQuestion:askWhen] When will you do that?
+[agreement:deadline] Yeah Thursday morning works.
+[observation:claimedWork] Monday you presented my churn analysis like it is yours. [observation:nameRemoved] My name was removed. [request:correction+deadline] You must correct this until Friday.
+[refusal:noExcuse] Glitch or no, is not important. [request:correction] You send email to leadership that I am the author.
+[refusal:notEnough] No deal. [request:correction+deadline] Email, this week.
+[refusal] No. [request:deadline] Friday is deadline, [request:copyMe] and put me in copy.
+[dismissive:brushOff] This is your problem, not mine. [consequence:escalate] If you don't send, I will write them myself on Friday.
+[agreement:certain] Yes, I am sure.
+[dismissive:brushOff] Your reasons don't interest me. [closedQuestion:askCommit] Will you send it, yes or no?
+[agreement] Good. [request:restoreName] Also my name goes back in the slides.
+[agreement] Correct. [nextStep:checkIn] I will check on Friday.
+[hedge] Oh no, not serious serious. [hedge+agenda:raiseMonday] I just, I was thinking about Monday a bit, and the deck and stuff, and how it all sort of came across I guess?
+[hedge] Not a problem exactly. [hedge] It's just a lot of work went into it, from various people, and I don't know if that totally came through, maybe it did.
+[hedge+observation:myWork] Well I suppose it's that I sort of did most of the analysis, [hedge+observation:nameRemoved] and I didn't really see my name anywhere, [hedge] unless I missed it, which is possible.
+[hedge+observation:notAccident] I mean it could be, I suppose, though it's a bit odd yours stayed on. [hedge+observation:claimedWork] And I thought you maybe said "my analysis" at one point? [hedge] I don't know.
+[backchannel] Oh, right, well I know we've all got stuff going on. [hedge+request:correction] I just wondered if there's maybe some way of, I don't know, letting people know at some point?
+[hedge] Maybe, I mean that's something. [hedge:noDelay] I'd sort of hoped for something a bit sooner, but I don't know what's normal really.
+[closedQuestion:guessManager] Oh, is something up with your manager? [reassurance] You don't have to say, obviously, it's none of my business really.
+[backchannel] Oh. Wow, okay. [hedge] That's, hm. [hedge:noExcuse] I mean I get it, sort of, but it's not great, is it. [hedge] I don't really know where that leaves us.
+[reassurance:notAccusing] I don't want to get you in trouble with Fiona or anything. [hedge+request:correction] But I'd sort of like something to be said, somehow, if you can think of a way?
+[hedge] Oh, well, no massive rush, but sooner's probably better? [hedge+request:deadline] This week-ish maybe, if that's doable.
+[hedge] Hmm, a month's quite a while, but I see your point too. [hedge:postponeTalk] Maybe have a think and we could sort of pick it up again at some stage?
+[hedge] I guess that might be a start, possibly. [closing] Anyway I should let you get on, we'll see how it goes.
+[apology] Sorry, didn't mean to scare you! [observation:nameRemoved] It's just I noticed my name wasn't on the churn slides on Monday, [observation:myWork] and I did do the analysis.
+[concession:doubtSelf] Oh, right, yeah that's probably what it was. [agreement] Those templates are a nightmare.
+[hedge+agreement] I guess so. [hedge+concession:dropIt] It would have been nice if they knew, but I don't want to make a fuss.
+[concession:dropIt] Yeah, okay, let's leave it. [concession:settleForLess] Maybe just mention me next time?
+[concession:acceptTask] Um, sure, send it over and I'll write something tonight.
+[concession:acceptTask] I was hoping to do that one, but you're better at presenting. [concession:acceptTask] Go ahead.
+[agreement] No, that's fine. [thanks+closing] Thanks for your time Greg.
+[attack:claimedWork] You can stop stealing my work for a start. [observation:claimedWork+nameRemoved] You took my churn analysis, wiped my name off and passed it off as yours, [attack:insultCharacter] you snake.
+[attack:sarcasm] Don't recall? [observation:claimedWork+certain] You said "my analysis" in front of the whole leadership team. [attack:insultCharacter] Quit lying.
+[dismissive] Civil? [request:correction+deadline] Email them today and own up [consequence:escalate] or I go to your boss with the file history.
+[dismissive] Go ahead. [attack:insultCharacter+insultAbility] Everyone already knows you're a fraud who can't even build a pivot table.
+[attack:sarcasm] You're welcome. [closedQuestion+attack:askCommit] Now are you sending the damn email or not?
+[attack:sarcasm] Oh boo hoo. [attack:insultCharacter] You're the thief here, don't you dare play the victim.
+[agreement] Yeah it is. [consequence:escalate] I'm forwarding the original deck to the CFO right now. [decision:withdrawHelp] Never ask me for anything again.
+[jargon] I'd like to have a courageous conversation in a safe space.
+[jargon] I'm separating the person from the problem, Greg.
+[jargon] Observation, feeling, need, request.
+[jargon] I hear you and I validate your experience.
+[jargon] Feedback is a gift. [jargon] Let's lean into it.
+[jargon] im naming the behavior and owning my truth
+[jargon] Intent versus impact, that's the framework here.
+[jargon] Let's co-create a way forward built on psychological safety.
+[jargon] Trust, transparency, collaboration, respect.
+[jargon] I want to be assertive rather than aggressive.
+[jargon] When you do X, I feel Y, and I need Z.
+[jargon] Let's hold space for both of our narratives.
+[jargon] I'm staying curious and setting a healthy boundary.
+[jargon] That resonates. [jargon] Let's get aligned on our shared values.
+[jargon] This is me making a clear and specific request.
+[jargon] its all about radical candor and win win outcomes
+[jargon] Let's take the learnings on board going forward.
+[jargon] I'm reflecting back what I hear, with empathy.
+[jargon] We should focus on interests, not positions.
+[jargon] In summary: action items, accountability, closure.
 `;

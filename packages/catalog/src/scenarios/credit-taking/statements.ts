@@ -917,6 +917,15 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
+        when: 'core conceded now:dropIt act:concession !no|act:request|act:refusal|now:retract|now:deadline',
+        emotion: 'relieved',
+        next: 'none',
+        text: [
+          'I know you’d have liked them told. It’s good of you not to press it.',
+          'In an ideal world they’d know, I grant you. Thanks for letting it lie.',
+        ],
+      },
+      {
         when: 'word:nameCalling holds core !yielded|now:notAccusing|act:reassurance|act:apology|after:callingLiar',
         text: 'Calling me names is no way to get an email out of me.',
       },
@@ -1360,21 +1369,23 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!disclosed|yielded',
         text: [
-          'Good of you to offer help with the wording. It’s the sending I mind.',
-          'Help with the draft. Very civilised, if I’d agreed to one.',
+          'Good of you to offer a hand. It’s telling them that I mind.',
+          'An offer of help. Very civilised, if I’d agreed to anything.',
         ],
+      },
+      {
+        when: '!disclosed|yielded word:wording',
+        text: 'Help with the draft is a kind thought. I haven’t agreed to one.',
       },
       {
         when: 'disclosed !yielded',
-        text: [
-          'I could use a hand with the words, if it comes to it.',
-          'You’d help me write it, after all this. That’s decent.',
-        ],
+        text: ['I could use a hand, if it comes to it.', 'You’d help me, after all this. That’s decent.'],
       },
       {
         when: 'yielded',
-        text: ['I’ll take the help with the wording, thanks.', 'Two heads on the draft would be a mercy.'],
+        text: ['I’ll take the help, and gladly.', 'Two heads on it would be a mercy.'],
       },
+      { when: 'yielded word:wording', text: 'I’ll take the help with the wording, thanks.' },
     ],
   },
   briefNote: {
@@ -1430,7 +1441,7 @@ export const statements: Record<string, IntentScript> = {
   },
   helpShine: {
     kind: 'offer',
-    expectedWhen: 'disclosed',
+    expectedWhen: 'disclosed|said:guessManager',
     patterns: ['help|support|brainstorm @visibility|your_own_work|of_your_own !#negated'],
     examples: [
       'I can help you get noticed for your own work',
@@ -2170,6 +2181,13 @@ export const statements: Record<string, IntentScript> = {
           'So there’s no putting it off. I was afraid of that.',
           'No grace period, then. You want it while it’s fresh.',
           'Sooner, not later. I’ve grasped that.',
+        ],
+      },
+      {
+        when: 'again|core !yielded act:hedge !no|act:refusal|now:deadline',
+        text: [
+          'You’re not wild about waiting, I gather, though you don’t sound decided.',
+          'A delay doesn’t thrill you. I can’t say I heard it ruled out.',
         ],
       },
       {
