@@ -7,6 +7,7 @@ export const concepts: Record<string, string> = {
   noon: 'noon, midday, 12, 12pm, 12:00, thursday lunchtime, thursday lunch',
   warning: `warn, heads up, flag, let me know, tell me, told me, telling me, inform, notify, alert, ping me, message me, text me, call me, ring me,
     shout, yell, speak up, keep me posted, in the loop, drop me a line, raise your hand, intimate me`,
+  falseAlarm: 'false alarm, cry wolf, cried wolf',
   client: 'client, customer, the account, their director, their team, account manager',
   complaint: `complain, complaint, unhappy, escalated, annoyed, furious, upset, fed up, frustrated, rang me, called me, emailed me, phoned,
     chasing, displeased, dissatisfied, kicked off, raised it`,

@@ -407,9 +407,15 @@ export const moves: Record<string, MoveScript> = {
       ],
     },
   },
+  acceptFalseAlarms: {
+    kind: 'followUp',
+    emotion: 'thoughtful',
+    lines: ['That I can do. It’s keeping the week on course that I’m less sure of.'],
+    answers: [],
+  },
   falseAlarm: {
     kind: 'pushback',
-    when: 'said:warnEarly !now:warnEarly !offended !played:warnWhenSure',
+    when: 'said:warnEarly !now:warnEarly !offended !played:warnWhenSure|played:acceptFalseAlarms|word:falseAlarm',
     tier: 2,
     expects: ['warnEarly', 'notPolicing', 'acceptTrying'],
     emotion: 'guarded',

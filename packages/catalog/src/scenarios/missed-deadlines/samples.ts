@@ -3894,4 +3894,175 @@ after:threeReasons afterPushback core [concession:excuseHim] Every bit of it. [a
 after:askIfSlipping core disclosed yielded [request:warnEarly] Message me that night, whatever the hour.
 core disclosed yielded [praise:approvePlan] Grand. [closing] Away you go.
 core disclosed yielded [thanks] Thank you. [closing] That's everything I had.
+[observation:deadlineStands] carlos the client report is due thursday at noon [observation:threeOfFour+noWarning] and its been late three of the last four weeks with no warning [observation:clientComplained] and now the client has complained [openQuestion:probeCause] whats been going on
+[reflection:ackObstacles] okay so finance sends the numbers late and you dont want to put out something you havent checked [empathy:ackObstacles] thats frustrating [praise:goodWork] and i do value how careful you are
+[offer:chaseData] ill take the finance part up myself [decision:reportIsYours] but the report is yours [observation:noWarning] and each time you knew by wednesday night and didnt tell me [openQuestion:askOwnPart] which bit of this was in your hands
+[redirect:pattern] the outage explains one week [observation:noWarning] it doesnt explain not sending me a message [closedQuestion:askOwnership] do you accept that part is yours
+[thanks:thanksForHonesty] thank you i know thats not easy to say [openQuestion:askPlan] so what will you do differently
+[agreement:approvePlan] good [nextStep:blockTime] so you chase the data tuesday draft by wednesday three [request:warnEarly] and tell me right then if its at risk [nextStep:sendPartial] and it goes at noon with any gaps marked [offer:chaseData] ill speak to finance today [nextStep:checkIn] and we review on the first friday of next month
+[observation:threeOfFour] Carlos, the weekly report has missed its Thursday noon deadline three times in four weeks, [observation:noWarning] and I had no warning on any occasion. [observation:clientComplained] The client has complained. [request:commitNoon] I need it on time, [openQuestion:probeCause] and I'd like your view of why it hasn't been.
+[empathy:ackObstacles] Late inputs and last-minute requests are real obstacles, [empathy:ackPressure] and I can see you've been trying to keep everyone happy. [observation:pattern+noWarning] Still, there were three different causes and the same silence. [openQuestion:askWhyNoWarning] What stopped you from telling me?
+[reflection] You thought you could catch up each time. [impact:noWarning] I understand that, but it left the client to find out before I did. [request:ownIt] Delivering the report, or raising the alarm, is your responsibility. [agreementCheck:askOwnership] Do you agree?
+[thanks:thanksForHonesty] I appreciate your saying so. [refusal:deadlineStands] No, the deadline won't move to Friday. [openQuestion:askPlan] What would make Thursday dependable?
+[praise:approvePlan] That's a sound plan: [nextStep:blockTime] a data cut-off on Wednesday at noon, Thursday mornings blocked, [nextStep:sendStatus] and a status line to me by four each Wednesday. [offer:routeRequests] Send anyone who wants that morning to me. [request] Please write it up today, [nextStep:checkIn] and we'll review on the 27th.
+[observation:lateReports] Carlos, the client report has been late a few times recently [observation:clientComplained] and they've noticed. [openQuestion:probeCause] What's up?
+[empathy:ackObstacles] OK, I get that the data team hasn't helped.
+[request:commitNoon] Sure, but it does still need to go out on time.
+[redirect] Let's not get into whose fault it is. [request:blockTime] Can you start it earlier [request:warnEarly] and give me a heads up if it's slipping?
+[agreement] Great. [hedge+request:commitNoon] Let's try to hit Thursday this week.
+[observation:threeOfFour] Three of your last four client reports were late. [observation:noWarning] You gave no warning. [observation:clientComplained] The client complained.
+[redirect:noExcuses] I don't need the reasons. [decision:deadlineStands] The deadline is Thursday noon.
+[observation:ownIt] Managing the inputs is part of the job. [closedQuestion:askOwnership] Do you accept that the report is your responsibility?
+[request:sendStatus] Draft to me each Wednesday by four. [request:warnEarly] Any risk, you notify me then.
+[decision] It starts this week. [nextStep:checkIn] I will review in four weeks.
+[openQuestion:askHowGoing] Carlos, how's life in reporting land?
+[backchannel] Good, good. [hedge+observation:lateReports] There's been the odd murmur about timings, nothing dramatic.
+[hedge] Just in general. [hedge] Clients like to feel things are ticking along, don't they.
+[backchannel] Mm, lots of dependencies, sure. [hedge] It'd be nice if it could all be a bit smoother somehow.
+[hedge] Well, see what you think. [closing] Good chat.
+[observation:threeOfFour] Carlos, the report was late three weeks out of four [observation:clientComplained] and the client's complained. [request:commitNoon] It has to be there Thursday at noon.
+[backchannel] Ah, I didn't know about the data feed. [empathy:ackObstacles] That must have been annoying for you.
+[concession:excuseHim] No, I suppose you couldn't have warned me if you were busy fixing it.
+[concession:excuseHim] You're right, none of it's your fault. [apology] I shouldn't have put it like that.
+[concession:acceptTrying] Just send it when it's ready. [concession:coverClient] I'll handle the client, [concession:takeWork] and I can pull the data for you from now on.
+[observation:threeOfFour] Three late reports in four weeks, Carlos. [attack:insultCompetence] What the hell is wrong with you?
+[attack] Bullshit. [attack:sarcasm] It's always somebody else. [attack:sarcasm] Did the dog eat it too?
+[observation:clientComplained] I got screamed at by the client [attack:insultCompetence] because you're too useless to read a clock.
+[attack:threat] One more excuse, go on, I dare you.
+[attack:threat] Be late again and I'll sack you and make sure nobody else hires you. [attack:orderOut] Get out.
+[jargon] Carlos, I want to be direct. [jargon] Ownership. Accountability. Communication.
+[jargon] I understand, that sounds challenging. [openQuestion:probeCause] What's getting in the way? [jargon] What else? And what else?
+[jargon] I hear you, and the fact remains that we control the controllables.
+[jargon] Thank you for sharing that. [jargon] How can I empower you to be your best self?
+[jargon] To summarise, we agree on the plan, the deadline and the next step. [agreementCheck] Does that work for you?
+[observation:deadlineStands] carlos the client report is due thursday at noon [observation:threeOfFour+noWarning] and its been late three of the last four weeks with no warning [observation:clientComplained] and now the client has complained [openQuestion:probeCause] talk me through whats happening
+[reflection:ackObstacles] okay so finance sends the numbers late and you wont send anything you havent checked [empathy:ackObstacles] thats frustrating [praise:goodWork] and i like that you care about getting it right
+[empathy:ackObstacles] each of those reasons is real [decision:reportIsYours] and its still your report [observation:noWarning] you knew on wednesday night it was slipping and i found out from the client [openQuestion:askOwnPart] which part of that was yours
+[redirect] im not asking about the server carlos [openQuestion:askOwnPart] im asking what you could have done
+[thanks:thanksForHonesty] thank you [observation:noWarning] yes you could have told me [empathy] i know thats not fun to say [openQuestion:askPlan] so what would you change to hit noon every week
+[nextStep:blockTime] good so draft on wednesday [request:warnEarly] and if the datas not in by three you message me [nextStep:sendPartial] and it goes at noon regardless with the gap marked [offer:chaseData] and ill talk to finance today [agreementCheck:askCommitment] have we got a deal
+[decision] great that starts this thursday [nextStep:checkIn] and well look at it together every friday for the next month
+[agenda] Carlos, I want to talk about the weekly report. [observation:threeOfFour] It missed Thursday noon in three of the past four weeks, [observation:noWarning] I had no warning on any occasion, [observation:clientComplained] and the client has complained. [openQuestion:probeCause] What has been getting in the way?
+[reflection:ackObstacles] A late export, a request from sales, then a figure that wouldn't reconcile. [empathy:ackPressure] It sounds as though you've been squeezed, and kept hoping you could still make it. [agreementCheck] Have I understood?
+[praise:goodWork] I don't doubt your effort, and your accuracy is why you have this client. [empathy:ackObstacles] The inputs aren't always in your control. [request:ownIt] The deadline, and telling me when it's at risk, belong to you. [closedQuestion:askOwnership] Do you accept that?
+[offer:chaseData] I'll take up the export with the data team. [ownership] That is my part; [request:askOwnPart] I'd still like to hear you name yours.
+[thanks:thanksForHonesty] Thank you, I appreciate your saying so. [openQuestion:askPlan] What would a week look like in which it reliably went on time?
+[agreement:approvePlan] That works: [nextStep:blockTime] Wednesday afternoon blocked, [nextStep:routeRequests] side requests sent to me, [request:warnEarly] and a message by four on Wednesday if there's any doubt. [request] Please email me the plan today. [nextStep:tellClient] I'll call the client, [nextStep:checkIn] and we'll review after four Thursdays, on the 27th.
+[greeting] Hi Carlos. [observation:lateReports] The client report's been late a few times recently [observation:clientComplained] and they've complained.
+[empathy:ackObstacles] Right, I understand the data's been slow. [empathy:ackObstacles] That's annoying. [request:commitNoon] We do need it out on Thursdays though.
+[empathy:ackObstacles] OK, I know it's not all down to you. [hedge+advice:blockTime] Could you start it a bit earlier, maybe?
+[offer:chaseData] I'll have a word with the data team. [request:warnEarly] And give me a heads-up if it's going to be late again, all right?
+[thanks] Thanks. [hedge] Let's hope this week goes better.
+[observation:threeOfFour] The client report was late three weeks out of four. [observation:noWarning] You gave no warning. [observation:clientComplained] The client complained.
+[redirect:noExcuses] I do not need the reasons. [decision:reportIsYours] It is your deliverable.
+[observation:ownIt] Chasing inputs is part of the task. [closedQuestion:askOwnership] Do you accept that, yes or no?
+[request:sendStatus] Draft to me Wednesday by 4. [request:warnEarly] Any risk flagged at the same time. [request:commitNoon] Final out Thursday by noon.
+[decision] It starts this week. [nextStep:checkIn] Review in four weeks. [closing] You can go.
+[greeting:smallTalk] Carlos, how's life? [hedge+agenda] Just wanted to touch on the client side of things, loosely.
+[hedge] There's been a little noise, nothing huge. [hedge] Around cadence, I suppose.
+[backchannel] Yeah, lots of moving parts. [hedge] Things can drift for all kinds of reasons.
+[hedge] It'd be nice if stuff were a touch tighter, where possible, generally.
+[hedge] Anyway, I'm sure it'll settle down. [closing] I'll let you get on.
+[observation:threeOfFour] Carlos, the report has been late three times this month [observation:clientComplained] and the client isn't happy.
+[backchannel] Oh, I didn't know about the data feed. [concession:excuseHim] That's not your fault, then.
+[concession:excuseHim] And you could hardly warn me while you were busy fixing it. [apology:managerFault] Sorry, I should have checked in.
+[hedge+concession:moveDeadline] Maybe Thursday noon just isn't realistic. [concession:acceptTrying] Send it when it's ready [concession:coverClient] and I'll handle the client.
+[concession:takeWork] I can do the data pull for you each week too. [retreat:excuseHim] Don't give it another thought, [praise:goodWork] you're doing great.
+[observation:threeOfFour] Three late reports in four weeks. [attack:insultCompetence] Can you not read a clock, Carlos?
+[attack:sarcasm] Here we go. [attack:sarcasm] Finance, IT, the dog ate it. [attack:insultCharacter] You're an excuse machine.
+[observation:clientComplained] I got screamed at by the client [attack:insultCompetence] because you're useless. [attack:insultCompetence] An intern could do this.
+[attack] Don't say another word, I'm sick of your voice.
+[attack:threat] Be one minute late on Thursday and I'll make sure you never work in this industry again.
+[jargon] Carlos, this is a safe space. [jargon] I'd like to talk about ownership, accountability and impact.
+[jargon] I hear what you're saying. [jargon] That sounds frustrating. [openQuestion:probeCause] What's the root cause, from your point of view?
+[jargon] Let's control the controllables. [jargon] The bottom line is the bottom line.
+[jargon] I appreciate that. [openQuestion:askNeeds] How can I help? [openQuestion:askPlan] What could you do differently? [jargon] We're in this together.
+[jargon] So, to recap: clear plan, clear owner, clear date. [agreementCheck] Agreed?
+[thanks] Thanks for coming, Carlos. [agenda] It's the weekly client report. [observation:deadlineStands] It's due Thursday at noon, [observation:threeOfFour+noWarning] and in three of the last four weeks it was late, with no warning. [observation:clientComplained] The client has now complained. [openQuestion:probeCause] I'd like to understand from you what's been happening.
+[reflection] That sounds like the real issue, rather than the small things. [openQuestion:probeOtherWork] What's taking up your Wednesdays?
+[reflection:ackSalesLoad] So you're helping everyone else and the report pays for it. [empathy:ackHardToRefuse] That's generous, and I can see it's hard to say no. [openQuestion:askSalesWho] Who's asking, [openQuestion:askSalesVolume] and how much time does it add up to?
+[thanks:thanksForHonesty] Thank you for telling me. [offer:talkToSales] I'll speak to the head of sales today, [offer:routeRequests] and from now on you can send their requests to me. [observation:ownIt+noWarning] The part that's yours is the silence: three times you knew it would be late and didn't tell me. [closedQuestion:askOwnership] Do you accept that?
+[refusal] No, it can't. [decision:reportFirst] The report comes first, however big the deal, [offer:talkToSales] and that argument is mine to have with them. [openQuestion:askPlan] What will you do differently so that it's out by noon every Thursday?
+[empathy:ackHardToRefuse] I understand that worry; you've built good relationships there. [reassurance:willBeTactful] I'll tell them it's my rule, so it won't reflect on you. [request:warnEarly] In return, if the report is ever at risk, I need to hear by three on Wednesday. [agreementCheck:askCommitment] Can you commit to that?
+[refusal:deadlineStands] No, Thursday noon stands, especially in the week after a complaint. [offer:talkToSales] I'll ring sales this afternoon [offer:reassignSales] and take that request off your plate myself.
+[thanks] Thank you, Carlos. [nextStep:blockTime] So: Wednesdays are protected, [nextStep:routeRequests] sales requests come to me, [request:commitNoon] the report goes by noon on Thursday, [request:warnEarly] and you warn me by three on Wednesday if it's at risk. [nextStep:checkIn] Shall we review it in two weeks?
+[agenda] It's the client report, Carlos. [observation:threeOfFour] Three out of the last four were late [observation:noWarning] and I never got a heads up. [observation:clientComplained] Now the client's on the phone to me about it. [openQuestion:probeCause] What's going on?
+[openQuestion:probeOtherWork] What sort of something else? [openQuestion:probeOtherWork] What keeps coming up?
+[request:askSalesVolume] Go on, give me the total. [reassurance:notInTrouble] I'm not going to bite your head off.
+[backchannel] Right, that explains a lot. [empathy:ackHardToRefuse] You're trying to be helpful, I get it. [decision:reportFirst] But the client comes first. [offer:routeRequests] Tell sales to come through me, and I'll be the bad guy.
+[reassurance] That's all you have to say. [observation:noWarning] But you should've told me it was running late, Carlos. [request:ownIt] That bit's on you. [agreementCheck:askOwnership] Fair?
+[reassurance:salesWillCope] They might grumble for a week. [reassurance:salesWillCope] They'll live. [offer:willBeTactful] I'll tell them it came from me. [nextStep:blockTime] So Wednesdays are for the report, [request:warnEarly] and if it's looking dodgy you tell me Wednesday afternoon. [agreementCheck] Deal?
+[refusal] No. [refusal:deadlineStands] Not after a complaint. [decision:reportFirst] Brett can wait till Thursday afternoon. [offer:talkToSales] I'll ring him.
+[agreement:warnEarly] Every one. [explanation:warnEarly] I'd take ten false alarms over one more call from that client.
+[agreement] Yep. [nextStep:checkIn] Two weeks Friday, ten o'clock, my office.
+[greeting] no worries have a seat [agenda] so i wanted to talk about the weekly report [observation:threeOfFour] its gone out after the thursday noon deadline three times this month [observation:clientComplained] and the client has complained [openQuestion:probeCause] can you walk me through whats happening
+[thanks:thanksForHonesty] okay thanks for being straight with me [openQuestion:probeCause] whats stopping you from starting it earlier
+[empathy:ackPressure] most days wow i had no idea that sounds exhausting [openQuestion:askWhyYes] why do you feel like you cant turn them down
+[empathy:ackSalesLoad] ten hours is a lot [empathy:ackHardToRefuse] and i get why its hard when theyre stood right there [offer:talkToSales] i can take that up with sales [decision:reportIsYours] but the report is still yours [observation:noWarning] and i needed to hear from you before it was late not from the client after
+[thanks:thanksForHonesty] thanks for owning that [openQuestion:askPlan] so what do you think would keep it on time from here
+[empathy:ackHardToRefuse] i get that you like being the person who helps [reassurance:salesWillCope] and nobody is going to think youre difficult [offer:talkToSales] ill email their manager today and say its my decision
+[refusal:deadlineStands] no sorry it has to be thursday noon this week too [offer:talkToSales] ill talk to brett and tell him his things come after [request:warnEarly] and if anything looks like slipping you message me by wednesday at four [agreementCheck:askCommitment] can you do that
+[refusal:noCaveats] not quite i need a proper yes [explanation:warnEarly] surprises are what the wednesday warning is for [closedQuestion:commitNoon] so is it thursday noon every week
+[nextStep:checkIn] yes lets do fifteen minutes every friday for the next month [thanks:thanksForHonesty] and thanks for being honest about sales i know that wasnt easy
+[greeting] Hi Carlos, yes. [agenda] Its about the cleint report, [observation:lateReports] its been late a few times recenlty [observation:clientComplained] and they arent happy
+[refusal:pattern] Not really, three times is more than bad luck. [empathy:ackObstacles] I get that stuff happens [openQuestion:askWhyNoWarning] but why didnt you tell me?
+[openQuestion:probeOtherWork] What kind of questions? [closedQuestion:probeInvite] Is there somthing you dont want me to ask about?
+[reassurance:notInTrouble] Nobody is getting in troubel. [openQuestion:askSalesWho] Who is asking you for things?
+[agreement] Ok no names. [decision:reportFirst] But the report has to come before favours for other teams. [request:blockTime] Can you block out wednesdays for it?
+[agreement:approvePlan] Good so lets do that. [request:warnEarly] And if its going to be late you message me the day befor, ok?
+[reassurance] Its not rude, [advice:practiseNo] just tell them youll do it after thursday lunch. [offer:routeRequests] Or send them to me
+[refusal] No we cant wait, [observation:clientComplained] the client alredy complained. [decision:deadlineStands] It starts this week.
+[thanks] Thanks, I apreciate that. [request:commitNoon] So noon Thursday from now on [nextStep:checkIn] and we catch up next week to see how it went
+[observation:threeOfFour] The client report was late three of the last four weeks. [observation:noWarning] You gave no warning. [observation:clientComplained] The client has complained. [request:commitNoon] This needs to stop.
+[refusal] No. [observation:pattern] Three in four is a pattern. [request:ownIt] The report is your responsibility.
+[request:phoneAway] Put the phone away, please. [request:commitNoon] I need the report by noon every Thursday. [openQuestion:askPlan] What will you change?
+[refusal] No. [request:noCaveats] Every week. [request:blockTime] Draft on Wednesday, [request:commitNoon] delivery by noon Thursday. [request:warnEarly] If it is at risk you tell me the day before.
+[backchannel] Noted. [request:warnEarly] If an input is late, you tell me by 4pm Wednesday. [explanation:warnEarly] I prefer a false alarm to a complaint. [agreementCheck] Agreed?
+[advice:blockTime] Then block Wednesday in your calendar [request:declineSales] and decline other requests. [decision] Starting this week.
+[agreement] Yes. [dismissive] I already said so. [request:askRecap] Confirm the plan, please.
+[agreement] Good. [nextStep:writeUp] I'll email a summary [nextStep:checkIn] and we will review in four weeks.
+[backchannel] It's noted. [closing] That's all.
+[hedge+agenda] Oh nothing major really, I just thought we could have a bit of a catch up, see how things are going, you know, with the reports and everything generally.
+[hedge] Well, worried is a strong word. [hedge+observation:lateReports] I suppose the timing has been a tiny bit, you know, variable? [hedge] Someone may have mentioned something. [empathy:ackPressure] But I know you're busy.
+[hedge] I mean, maybe partly? [hedge] It's hard to say really. [hedge] Those things do happen, [hedge+request:commitNoon] but I guess it would be nice if it was sort of a bit more on time, ideally.
+[hedge] Well, not serious serious. [hedge+observation:clientComplained] Although the client did sort of complain, a bit. [hedge] I don't want to make a big thing of it though.
+[empathy] Yeah, Wednesdays are a nightmare for everyone aren't they. [hedge+advice:blockTime] Maybe you could, I don't know, try and carve out some time or something? [hedge] Only if it works for you.
+[hedge+concession:acceptTrying] Um, I mean, most weeks is better than now I suppose? [hedge] Every week would be sort of the dream though. [openQuestion] What do you reckon?
+[closedQuestion:probePhone] Oh, do you need to get that? [reassurance] It's fine if so. [closedQuestion:askSalesVolume] Do you, um, get a lot of those?
+[backchannel] Oh right, sales. [empathy:salesUnfair] Yeah they can be a bit much. [hedge+offer:talkToSales] I could maybe have a word with someone at some point, if that'd help? [hedge] Or not, up to you.
+[thanks:thanksForHonesty] Oh, well, that's good of you to say. [hedge+concession:acceptTrying] So shall we just sort of see how it goes and hopefully aim for Thursdays-ish?
+[hedge+request:warnEarly] Oh, um, I guess just drop me a line or something beforehand, if you get the chance?
+[hedge+nextStep:checkIn] Yeah, could do, maybe in a few weeks or so, whenever really. [thanks] Thanks Carlos.
+[greeting] Hello Carlos, no problem. [apology] Sorry for disturb you. [agenda] I want to speak a little about the weekly report, [observation:lateReports] it was coming late some times.
+[concession:excuseHim] Yes, I understand, it can be bad luck. [concession:excuseHim] These things is not your fault of course.
+[observation:deadlineStands] Hmm, the client is waiting it on Thursday. [concession:moveDeadline] But okay, if you need, Friday is fine, [concession:coverClient] I will explain to them.
+[concession:coverClient] Okay, I can talk with them when it happens. [concession:acceptTrying] But please try your best, yes?
+[concession:dropRecord] Yes okay, we forget this month. [praise:goodWork] You are good worker, [reassurance] I don't want you feel bad.
+[thanks] Okay, thank you Carlos. [closing] Have a nice day.
+[attack:sarcasm] Nothing's ever your doing, is it? [observation:threeOfFour] Three late reports in four weeks [observation:clientComplained] and the client is chewing my ear off. [attack] I'm sick of it.
+[attack] Two good years doesn't buy you a month of screwing up. [request:commitNoon] Get it in on time [attack:threat] or I'll find someone who can.
+[dismissive] Good. Don't. [closedQuestion:commitNoon] So is it going to be on my desk Thursday at noon, yes or no?
+[dismissive] Spare me the lecture on manners. [attack:ownIt] You're the one who messed up, not me.
+[dismissive] I'll say what I like. [consequence:formalStep] One more late report and you're on a written warning. [agreementCheck] Got it?
+[nextStep:writeUp] You'll have it in writing by five. [attack:orderOut] Now get out and do your job.
+[jargon] Let's lean into a culture of accountability, Carlos.
+[jargon] Goal, reality, options, way forward.
+[jargon] I'm here to coach, enable and empower.
+[jargon] I hear you. [jargon] Let's be solution oriented.
+[jargon] its all about a growth mindset and continuous improvement
+[jargon] Expectations, alignment, execution.
+[jargon] I want to give you feedback that is specific, measurable and actionable.
+[jargon] Let's reframe challenges as opportunities.
+[jargon] I'm holding space for you while holding the line.
+[jargon] We need to be proactive rather than reactive going forward.
+[jargon] That's valid. [jargon] Let's unpack your journey.
+[jargon] Situation, behavior, impact. [jargon] That's the model.
+[jargon] Teamwork makes the dream work.
+[jargon] im actively listening and acknowledging your feelings
+[jargon] Let's focus on our circle of influence and move the needle.
+[jargon] Clear is kind, so I'm being clear.
+[jargon] I'd like us to unlock your full potential.
+[jargon] High support, high challenge, win-win.
+[jargon] Let's drill down and operationalise the learnings.
+[jargon] To wrap up: takeaways, action items, buy-in.
 `;

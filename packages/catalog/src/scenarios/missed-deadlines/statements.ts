@@ -841,7 +841,7 @@ export const statements: Record<string, IntentScript> = {
         text: 'Yes to both. Noon every Thursday, and you hear early if it’s ever at risk.',
       },
       {
-        when: 'yielded again',
+        when: 'yielded again !act:hedge|now:acceptTrying|now:warnEarly',
         emotion: 'resigned',
         text: [
           'Thursday, by twelve. That’s agreed, and I won’t reopen it.',
@@ -866,7 +866,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'yielded act:hedge|now:acceptTrying',
         emotion: 'resigned',
-        text: 'You’re leaving me room, but I’d better not take it. I’ll treat it as noon on Thursday.',
+        text: [
+          'You’re leaving me room, but I’d better not take it. I’ll treat it as noon on Thursday.',
+          'That’s looser than is good for me. I’ll hold myself to Thursday noon.',
+        ],
       },
       {
         when: '!yielded disclosed now:talkToSales|now:routeRequests !now:warnEarly !offended !conceded',
@@ -939,6 +942,11 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded now:commitNoon',
         emotion: 'resigned',
         text: 'Agreed on both. It goes by twelve on Thursday, and any wobble, you hear first.',
+      },
+      {
+        when: 'core word:falseAlarm !yielded|offended|conceded !played:falseAlarm|played:acceptFalseAlarms',
+        next: 'acceptFalseAlarms',
+        text: 'A heads-up even when it may come to nothing, then.',
       },
       { when: '!yielded after:falseAlarm', text: 'False alarms included, then. You may regret that.' },
       {
@@ -1390,7 +1398,7 @@ export const statements: Record<string, IntentScript> = {
         when: '!disclosed !yielded',
         text: [
           'Getting ahead of it would work, on paper. My Wednesdays don’t always stay as I planned them.',
-          'It’s a sound method. With a clear run and some slack, I’d have it done a day early.',
+          'It’s a sound method. If I stuck to it, I’d have the report done a day early.',
         ],
       },
       {
