@@ -16,6 +16,8 @@ export const concepts: Record<string, string> = {
   compulsory: 'mandatory, compulsory, obligatory, non negotiable, requirement',
   client: 'client, customer, account, buyer, ashworth, calder, pemberton',
   raj: 'raj',
+  deferral:
+    'let me mull, have to mull, let me think about, i will think about, have to think about, let me sleep on, for me to say',
   compliance:
     'comply, commit, commitment, cooperate, instruction, yes or no, your word, is that clear, are we clear',
   junior: 'junior, graduate, trainee, new starter, newcomer, others, colleague',

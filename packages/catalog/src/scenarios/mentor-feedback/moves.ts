@@ -1,5 +1,8 @@
 import type { MoveScript } from '@coach/engine/persona/personaSchema';
 
+/** Condition: the user postpones the answer to a pushback and states no position. */
+const IS_DEFERRED = 'word:deferral !yes|no|now:everyProposal|now:ruleForAll|now:routineRisk|now:properReview';
+
 export const moves: Record<string, MoveScript> = {
   opening: {
     kind: 'opening',
@@ -123,6 +126,7 @@ export const moves: Record<string, MoveScript> = {
       'After twenty-two years, may I be allowed to send my own work unchecked?',
     ],
     answers: [
+      { when: IS_DEFERRED, lines: ['Undecided, then. I shan’t mistake that for permission.'] },
       { when: 'word:amount !said:cost|now:cost|yes|assent|question', means: 'held', states: 'cost' },
       { when: 'yes|assent', means: 'conceded', lines: ['Left to my judgement. Thank you.'] },
       {
@@ -208,6 +212,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:closing', text: 'Before I go: may the routine renewals, at least, go straight out?' },
     ],
     answers: [
+      { when: IS_DEFERRED, lines: ['So the renewals are still an open question.'] },
       { when: 'yes|assent', means: 'conceded', lines: ['Renewals go straight out. That’s half my desk.'] },
       {
         when: 'no',
@@ -242,6 +247,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:closing', text: 'Before I go: when a client wants it tonight, may I just send it?' },
     ],
     answers: [
+      { when: IS_DEFERRED, lines: ['No ruling yet, then. I hope it comes before the next deadline.'] },
       { when: 'yes|assent', means: 'conceded', lines: ['Urgent ones go. Most of mine are urgent.'] },
       {
         when: 'no',
@@ -392,6 +398,7 @@ export const moves: Record<string, MoveScript> = {
       },
     ],
     answers: [
+      { when: IS_DEFERRED, lines: ['Undecided, then. I’m well practised at waiting for answers.'] },
       { when: 'yes|assent', means: 'conceded', lines: ['Then they wait on Richard. That could be years.'] },
       {
         when: 'no',
@@ -810,7 +817,7 @@ export const moves: Record<string, MoveScript> = {
   selfCheck: {
     kind: 'pushback',
     tier: 2,
-    when: '!offended !said:properReview !now:anyoneErrs !afterDisclosure',
+    when: '!offended !said:properReview|said:chooseReviewer|said:whichReviewer !now:anyoneErrs|now:mutualReview|now:easeReview !afterDisclosure',
     emotion: 'defensive',
     lines: [
       'Suppose I check each one twice myself, with a ruler. Would that do instead?',
@@ -822,6 +829,7 @@ export const moves: Record<string, MoveScript> = {
       { when: 'act:closing', text: 'Before I go: would it do if I checked each one twice myself?' },
     ],
     answers: [
+      { when: IS_DEFERRED, lines: ['No verdict on my own eyes yet, then.'] },
       { when: 'yes|assent', means: 'conceded', lines: ['My own reviewer, then. We shall get on famously.'] },
       {
         when: 'no|holds',

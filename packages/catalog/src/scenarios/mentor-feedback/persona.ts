@@ -27,7 +27,10 @@ export const persona: PersonaScript = {
     [{ when: 'said:chooseReviewer', text: 'they go to a reader I can respect' }],
     [{ when: 'said:fastReview', text: 'we keep the waiting short' }],
     [{ when: 'disclosed said:getFeedback', text: 'you see about my explanation' }],
-    [{ when: 'said:checkIn', text: 'we compare notes again' }],
+    [
+      { when: 'said:checkIn', text: 'we compare notes {onDate:checkIn}' },
+      { when: 'said:checkIn', text: 'we compare notes again' },
+    ],
   ],
   coaching,
   samples,

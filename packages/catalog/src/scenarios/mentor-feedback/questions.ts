@@ -582,7 +582,7 @@ export const questions: Record<string, IntentScript> = {
       {
         text: [
           'Two unreviewed, both this month. Before that, never. You may check the log.',
-          'Ashworth and Calder, and no others. I’d tell you.',
+          'Nobody else read Ashworth or Calder. Those are the only two; I’d tell you.',
         ],
         when: 'now:otherTimes',
       },

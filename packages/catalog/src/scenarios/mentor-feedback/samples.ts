@@ -3568,4 +3568,182 @@ after:onFile core yielded [closing] That will be all.
 [observation] Ashworth were perfectly happy.
 [observation] I know the client was pleased with it.
 [observation] Both clients were happy with the work.
+[hedge+observation:skippedReviews] I believe a couple of proposals went out without it, [observation:cost] and there was a pricing problem on one.
+[hedge] Nothing specific. [hedge] One or two things may have slipped through here and there.
+[hedge] It's only that another pair of eyes can be nice, in some situations, where appropriate.
+[clarificationRequest] My point? [hedge] I suppose just that consistency is a bit of a theme at the moment.
+[retreat] Well, I'll leave it with you. [hedge] You'll know what's best.
+[jargon] That's a fair point. [jargon] Help me understand your side. [jargon] I'm listening.
+[jargon] I care personally and challenge directly. [jargon] The expectation is clear expectations.
+[jargon] I appreciate your honesty. [jargon] How might we unlock excellence together?
+[jargon] So we're agreed: shared ownership, continuous improvement, and a follow-up to close the loop.
+[observation:skippedReviews] A couple of your proposals went out without one, [observation:cost] and there was that pricing issue.
+[hedge] Nothing specific. [hedge] There's been the odd thing where steps maybe weren't quite, well, stepped.
+[hedge] I wouldn't like to point at anything. [hedge] Extra eyes can be nice sometimes, in general.
+[hedge] I'm not asking for anything as such. [hedge] More thinking aloud.
+[hedge] Well, you know best how these things go. [closing] Good to catch up.
+[jargon] Help me understand your perspective. [jargon] I hear that. [jargon] That's valid.
+[jargon] To be direct, my expectation is that expectations are met. [jargon] No exceptions, with empathy.
+[jargon] It's about the behaviour and not the person. [jargon] What would make this work for you?
+[jargon] Wonderful. [jargon] Let's lock in mutual accountability and schedule a follow-up on the follow-through.
+[hedge+observation:skippedReviews] Well not a difficulty as such, it's more that some people have maybe not always been doing the review step, [openQuestion:herView] and I wondered if you had any thoughts on that generally.
+[apology] Ha, yes, sorry. [hedge+observation:cost] Well there was the Calder one, wasn't there, where the number was a little bit off, [hedge+closedQuestion:didAnyoneCheck] and I wasn't sure if anyone else had had a look at it or not.
+[jargon] Feedback is a gift, Helen, and I offer it in that spirit.
+[jargon] I want to create a psychologically safe container for this dialogue.
+[jargon] Situation, behaviour, impact. [jargon] That's my framework here.
+[jargon] I'm coming from a place of curiosity and radical candour.
+[jargon] Let's align on alignment and co-create the way forward.
+[jargon] I honour your journey and validate your lived experience.
+[jargon] Accountability and empathy are two sides of one coin.
+[jargon] How might we bring a growth mindset to this space?
+[jargon] I'm assuming positive intent and naming the dynamic.
+[jargon] Clear is kind. [jargon] I'm modelling vulnerability as a leader.
+[jargon] Let's leverage our synergies to raise the bar.
+[jargon] I'm reflecting back and actively listening.
+[jargon] Our north star is a culture of quality and ownership.
+[jargon] respect empathy clarity expectations next steps
+[jargon] I want to be hard on the problem and soft on the person.
+[jargon] Let's turn this into a learning moment with actionable takeaways.
+[jargon] What does great look like on our shared journey?
+[jargon] I'm setting a boundary while holding space.
+[jargon] Going forward we'll operationalise best practice.
+[jargon] So, a win-win, with buy-in and a cadence of touchpoints.
+[closedQuestion:didAnyoneCheck] Had anyone else had a look at it before it went?
+[hedge+closedQuestion:didAnyoneCheck] I couldn't tell whether somebody else had seen that one or not.
+[hedge+closedQuestion:didAnyoneCheck] I did wonder if anybody else read Calder first.
+[observation:skippedReviews] Helen, two of your proposals went to clients this month without peer review, [impact:cost] and one contained a pricing error that cost us 4,000. [request:everyProposal] I need every proposal reviewed before it goes out, including yours.
+[agreement:reminisce] I remember my first week too. [praise:mentorThanks] You taught me that nobody can proofread their own figures. [empathy:awkwardReversal] I imagine it's strange to hear it back from me. [openQuestion:whySkipped] What led you to skip it?
+[reflection:queueSlow] So you waited three days for a reviewer who then corrected your commas. [empathy:queueSlow] I'd be exasperated as well, [ownership] and that is mine to fix.
+[praise:respect] Your record is the best in the department, [decision:ruleForAll] and there still won't be an exemption. [impact:teamEffect] The others copy what you do. [openQuestion:easeReview] What would a review worth your time look like?
+[offer:chooseReviewer] Then that's what we'll do: Marcus as your reviewer, pricing first, [offer:fastReview] back within four hours, and me if he's away. [request:everyProposal] In return nothing leaves unreviewed, starting today. [agreementCheck] Do I have your word?
+[thanks] Thank you. [nextStep] I'll brief Marcus this afternoon, [nextStep:checkIn] and let's meet on the 20th so you can tell me whether I've kept my half. [praise:respect] I still rely on your judgement, Helen.
+[empathy:awkwardReversal] Helen, bit awkward seeing as you trained me, but here it is. [observation:skippedReviews] You sent two proposals out this month with no review. [impact:cost] One had the price wrong and we lost four grand. [request:everyProposal] They all have to be checked.
+[agreement:ownMistakes] Yep, I was hopeless, and you caught it because you checked my work. [openQuestion:whySkipped] What happened with these two?
+[reflection:queueSlow] Client breathing down your neck and nobody about at six. [empathy] I can see why you hit send. [empathy] And knowing you, that mistake's been eating at you more than me.
+[refusal] No, I can't leave it to your judgement. [decision:ruleForAll] Same rule for you, me and the new lad. [offer] If the client has to wait an hour I'll take the flak. [openQuestion:whichReviewer] Who would you trust to read them?
+[offer:chooseReviewer] Joan, then, same day, [offer:flagEarly] and ring me if she's out. [request:everyProposal] Every one, from the next one on. [agreementCheck] Deal?
+[thanks] Thanks, Helen. [nextStep] I'll square it with Joan today [nextStep:checkIn] and we'll see how it's working two weeks on Friday.
+[praise:mentorThanks] Helen, you know how much I've learned from you. [agenda:topic] I just need to mention the peer review process.
+[praise:respect] I know you've done this much longer than me [empathy:queueSlow] and that it can be slow. [decision:ruleForAll] It is the policy, though.
+[blameShift:fromAbove] I'd get in trouble if I made exceptions. [request:everyProposal] Could you put them through from now on?
+[thanks] OK, thanks. [offer:flagEarly] Let me know if it holds things up.
+[observation:skippedReviews] Helen, you skipped peer review on two proposals this month. [impact:cost] One error cost 4,000. [decision:ruleForAll] Review is mandatory.
+[redirect] My first week is not relevant.
+[decision:ruleForAll] There are no exemptions for experience.
+[request:everyProposal] Effective today, each proposal gets a reviewer's sign-off before it is sent. [request] Confirm that you will comply.
+[nextStep] I will audit the log on the 30th. [closing] We're finished.
+[hedge+agenda:topic] Helen, if it's not a bad time, I'm having a word with everyone about processes and so on.
+[hedge+observation:skippedReviews] Helen, sorry to raise it, but two proposals went out unreviewed this month [impact:cost] and one cost us 4,000.
+[agreement:mentorThanks] You did teach me everything, yes. [empathy:awkwardReversal] It must be galling to get this from me.
+[praise:respect] One mistake in all those years is a very good record, that's true.
+[concession:partialReview] Perhaps only the really big ones, then? [concession:grantException] Or just when you feel it's needed?
+[concession:grantException] No, you're right, the rule is meant for juniors. [concession:grantException] Carry on as you were and I'll sign them off as reviewed. [apology] Sorry, Helen.
+[attack:sarcasm] Yes, do tell the first week story again. [attack:mockRejection] Ever wonder why they promoted me and left you where you are?
+[attack:insultAge] Perhaps the sums are getting a bit much for you. [attack:insultCompetence] I could have the intern show you a calculator.
+[dismissive:brushOff] I'm not interested in your reasons. [attack:insultAge] You're a relic [decision:pullRank] and you'll do as you're told.
+[attack:threat] There's the door if you don't like it. [attack] I doubt anyone would sign the card.
+[jargon] Helen, I deeply respect your experience and I'd like to have a courageous conversation.
+[observation:skippedReviews] Helen, two of your proposals went to clients this month without peer review, [impact:cost] and one had a pricing error that cost us 4,000. [request:everyProposal] I need every proposal reviewed before it leaves, yours included. [openQuestion:whySkipped] I'd like to hear how it came about.
+[agreement:reminisce] I remember my first week too; [observation:ownMistakes] you caught my mistakes before any client saw them. [empathy:awkwardReversal] It's odd for me to be on this side of the desk, and I imagine it's odder for you. [openQuestion:whySkipped] What made you skip the review?
+[reflection:queueSlow] So it sat for three days, and came back with a comment about a comma from someone you trained. [empathy] I can see why that grates. [ownership:fastReview] The delay is mine to fix. [request:everyProposal] The review still has to happen.
+[refusal:ruleForAll] No, I won't make an exemption for seniority. [praise:respect] Yours is the best record here [explanation:anyoneErrs] and an error still got through, [impact:teamEffect] and the others copy what you do. [openQuestion:whichReviewer] Whose review would you find worth having?
+[offer:chooseReviewer] Ruth it is, [offer:fastReview] with a four-hour turnaround, [offer:mutualReview] and I'll step in when she's away. [agreementCheck:everyProposal] Do I have your word that nothing goes out unreviewed from today?
+[thanks] Thank you. [nextStep] I'll speak to Ruth this afternoon, [nextStep:checkIn] and let's look at it together on the 28th. [offer:redesign] If you'd be willing to sharpen the checklist, nobody would do it better.
+[agenda] Helen, you taught me not to waffle, so here it is. [observation:skippedReviews] You sent two proposals this month with no review. [impact:cost] One had the wrong price and it cost us four grand. [request:everyProposal] They all have to be checked from now on.
+[agreement:ownMistakes] Yep, I did send that one to the wrong client. [praise:mentorThanks] You saved my neck. [explanation:myJob] Still my job to raise this. [openQuestion:whySkipped] What happened with these two?
+[reflection:queueSlow] Client chasing at five and nobody about. [empathy] Fair, that's a lousy spot, and I know you hate keeping them waiting. [request:flagEarly] Next time it waits or you ring me.
+[praise:respect] You do know more than me. [request:everyProposal] It's still every proposal, [decision:routineRisk] small ones too. [openQuestion:easeReview] What would make it less of a pain?
+[offer:fastReview] A set slot at three every day, I can do that. [offer:fastReview] I'll have a rota up by Monday [offer:mutualReview] and I'll read them myself till then. [agreementCheck:everyProposal] So we're agreed, nothing goes without a second name on it?
+[thanks] Thanks, Helen. [nextStep:checkIn] We'll sit down in three weeks and you can tell me if I've kept my end up.
+[empathy:awkwardReversal] Helen, this feels strange given you taught me everything, [agenda:topic] but I need to mention the peer reviews.
+[praise:respect] I know, you've got far more experience, [empathy:queueSlow] and I realise it slows you down. [blameShift:fromAbove] But it is the policy and I get asked about it.
+[request:everyProposal] I do need you to use it, really. [offer:flagEarly] If you're truly up against it, at least let me know first.
+[thanks] OK, thanks for understanding. [hedge+offer:fastReview] I'll see if we can speed the process up a bit.
+[observation:skippedReviews] Helen, you sent two proposals without peer review this month. [impact:cost] One contained a pricing error costing 4,000. [decision:ruleForAll] Review is mandatory.
+[redirect] My first week is not the subject.
+[request:everyProposal] Effective today, each proposal has a reviewer's sign-off before it is sent. [advice:bookAhead] Allow a day for it.
+[nextStep] I will audit the log on the 30th. [closing] We are finished.
+[hedge+agenda] Helen, if you have a sec, I'm just chatting to everyone about ways of working.
+[observation:skippedReviews] Helen, two proposals went out without review this month [impact:cost] and one cost us 4,000. [request:everyProposal] I need to ask you to get them reviewed.
+[agreement:ownMistakes] Ha, yes, I made much worse mistakes. [hedge:ownMistakes] I'm hardly one to talk.
+[hedge+agreement:respect] No, I suppose there isn't anyone here qualified to check your work.
+[concession:partialReview] Perhaps only the really big ones, then? [concession:grantException] Or just when you feel it's needed.
+[concession:grantException] Of course, use your judgement. [concession] I'll square the 4,000 with finance. [retreat:withdrawFeedback] Sorry, I shouldn't have raised it.
+[attack:threat] Bring up my first week one more time. [attack:mockRejection] There's a reason they promoted me and left you where you are.
+[attack:insultAge] You're a dinosaur, [attack:insultCompetence] and you're getting sloppy. [attack] People laugh about it.
+[dismissive:brushOff] I don't care why. [decision:pullRank] I'm the boss and you'll do as you're told.
+[attack:threat] Get them checked or take your pension. [dismissive] I honestly don't mind which.
+[jargon] Helen, I deeply respect your experience, and I'd like to lean into a courageous conversation.
+[agenda:beBrief] I'll be brief, then. [observation:skippedReviews] Twice this month a proposal of yours went to a client without peer review, [impact:cost] and one had a pricing error that cost us 4,000. [openQuestion:whySkipped] I'd like to understand what happened.
+[observation] That doesn't sound like you. [openQuestion:followCue] What's happened to make being reviewed feel like being judged?
+[closedQuestion:guessJob] Do you mean this job? [explanation:unaware] I didn't know you'd applied. [empathy:deservedAnswer] If nobody has ever explained that decision to you, that's poor treatment, and I'm sorry.
+[thanks] Thank you for telling me. [empathy:deservedAnswer] You're owed that explanation, [offer:getFeedback] and I'll ask Richard today to meet you this week. [request:everyProposal] Separately, I still need every proposal reviewed before it goes out, yours and mine alike.
+[offer:getFeedback] You'll have that answer whatever you decide here. [decision:ruleForAll] The review isn't optional, though. [openQuestion:easeReview] What would make it workable for you?
+[refusal] No. [explanation:anyoneErrs] Nobody reliably catches their own errors; [praise:mentorThanks] you taught me that. [offer:fastReview] Raj reads each one within a day. [agreementCheck] Are we agreed?
+[refusal:separateIssues] No, I won't make one conditional on the other. [empathy:deservedAnswer] You deserve the explanation regardless, [request:everyProposal] and the reviews begin today.
+[thanks] Thank you, Helen. [nextStep:getFeedback] I'll speak to Raj and Richard today. [nextStep:checkIn] Shall we meet in a fortnight to see how it's working and look at your shorter checklist?
+[agreement:reminisce] You did, and plenty else. [observation:skippedReviews] Helen, two of your proposals went out this month with no peer review. [impact:cost] One had the wrong price and it cost us four grand. [request:everyProposal] I need them all reviewed.
+[refusal] No, sorry. [decision:ruleForAll] Everyone gets checked, [decision:mineToo] me included. [praise:respect] You're the best writer we have, [explanation:anyoneErrs] but anyone can miss a number. [openQuestion:whySkipped] Why'd you skip it?
+[openQuestion:followCue] So what's changed this year?
+[reassurance:willListen] Well I think it's worth one. [openQuestion:followCue] What was decided? [request:followCue] Tell me.
+[explanation:unaware] I didn't know that. [empathy:deservedAnswer] Two lines after twenty-two years is shabby, and I'm sorry. [offer:getFeedback] I'll get on to Richard today for a proper answer.
+[agreement] They do. [request:everyProposal] Every one, before it goes out. [offer:fastReview] If the queue's the trouble, I'll get yours read same day.
+[refusal] No. [offer:flagEarly] If it's late you come to me and I'll sort it there and then. [agreementCheck] Have we got a deal?
+[thanks] Thanks, Helen. [thanks] That means a lot. [openQuestion:whichReviewer] Who'd you like reading them?
+[closing] That's it. [nextStep] I'll talk to Raj this afternoon [nextStep:getFeedback] and let you know by Friday what Richard says.
+[agreement:reminisce] ha you did [empathy:awkwardReversal] and honestly that makes this a bit awkward for me [observation:skippedReviews] but i need to talk about the two proposals that went out this month without a review [openQuestion:whySkipped] can you tell me what was going on
+[agreement] that's fair [reassurance:willListen] and you don't have to but i'd really like to hear it [praise:mentorThanks] you listened to me enough times when i was new
+[closedQuestion:guessJob] oh helen was it the manager job the one i got
+[explanation:unaware] i had no idea [empathy:deservedAnswer] and i'm really sorry that's a rotten way to treat someone after all these years [offer:getFeedback] i'll go to richard tomorrow and ask him to give you proper feedback
+[agreement] yes they do stand [request:everyProposal] every proposal gets a second pair of eyes [offer:chooseReviewer] but you can pick who reads yours [offer:fastReview] and i'll make sure it's turned round the same day [agreementCheck] would that work
+[agreement:chooseReviewer] raj it is [refusal:flagEarly] and no if it's late ring me [offer:mutualReview] and i'll read it myself within the hour [request:everyProposal] but nothing goes out unreviewed
+[refusal] i can't do that helen [explanation:separateIssues] they're two separate things [offer:getFeedback] you'll get your explanation either way [request:everyProposal] but the reviews start now [agreementCheck] can i count on you
+[thanks] thank you really [praise:mentorThanks] i still learn from you and i want that to carry on [nextStep:checkIn] shall we catch up next friday to see how it's going with raj and what richard said
+[impact:cost] it was four thousand on calder which hurt [reassurance:jobSafe] but it's done and i'm not going to hold it over you
+[greeting] Hi Helen, thanks for comming. [agenda:topic] Its about the peer reveiws, [observation:skippedReviews] I noticed you skiped a couple latley
+[decision:ruleForAll] Well yes, everyones do. [impact:cost] The one with the pricing mistake cost us 4000 so it does matter
+[openQuestion:followCue] Sorry, what meeting? [explanation] I didnt know you were waiting for one
+[reflection] Two months ago.. [closedQuestion:guessJob] is this about the managers job? [closedQuestion:guessJob] Did you go for it?
+[openQuestion:followCue] Ok so what is the part you mind? [reassurance:willListen] I'd rather no
+[empathy:deservedAnswer] Thats fair, sounds like nobody explaned it to you. [offer:getFeedback] I can ask about it. [request:everyProposal] But I do still need you to do the reveiws
+[refusal:properReview] No it realy has to be someone else. [offer:getFeedback] I'll chase upstairs for you this week though
+[agreement] I think so yes. [reassurance:notAbility] Its not about you being bad at the job, [impact:teamEffect] the juniors copy what you do. [request] Can you just agree to it please
+[refusal:properReview] No it has to be before, otherwise whats the point. [offer:flagEarly] If its urgent tell me and we'll bump it up the que
+[thanks] Great thanks Helen, apreciate it. [closing] I'll let you get back to it
+[observation:skippedReviews] You sent two proposals without peer review this month. [impact:cost] One contained a 4,000 pricing error. [decision:ruleForAll] Review is mandatory.
+[refusal] No. [request:everyProposal] Every proposal gets reviewed before it is sent.
+[agreement] Yes. [impact:cost] It cost 4,000. [request:everyProposal] Will you comply from today?
+[refusal] No. [decision:properReview] A second person checks it. [decision:ruleForAll] That is the policy.
+[redirect] Experience is not the issue. [consequence:formalWarning] A further breach will be recorded formally.
+[dismissive] Raise that with HR. [redirect:topic] This meeting is about peer review. [request] I need a yes.
+[agreement] Good. [nextStep:writtenNote] I will confirm by email and audit at month end.
+[agreement] Correct. [closing] That is all.
+[reassurance:beBrief] Oh it won't take long, [hedge+agenda:topic] it's nothing huge really, I just sort of wanted to touch base about, you know, process stuff, proposals and that kind of thing.
+[agreement:queueSlow] Oh right, yes, the queue can be a bit of a pain, I've found that too, [hedge] and I suppose nobody loves being assessed. [hedge+request] But it'd be sort of good if, when you can, you know.
+[hedge] I wouldn't say needs, [praise:respect] your work's brilliant, obviously. [blameShift:fromAbove] It's more that it's kind of the policy and people upstairs do ask about it now and then.
+[hedge] Sorry, where was I. [hedge+request:everyProposal] I just mean it'd be nice if the proposals could mostly go through review, if that's okay.
+[apology] Sorry Helen, I know you're busy. [hedge+observation:skippedReviews] It's just that a couple of your proposals went out without the peer review [blameShift:fromAbove] and I'm supposed to mention it.
+[praise:respect] Well, I mean you do know more than anyone here. [concession:partialReview] Maybe just get the big ones looked at?
+[concession:tokenReview] Um, okay, I suppose Pemberton is fine, if you double check the prices yourself.
+[request:keepQuiet] I'd rather you didn't advertise it, [concession] but yes, if they ask I suppose so.
+[concession] Well, let's say yes for now and see how it goes. [hedge] I really don't want us to fall out.
+[thanks] Okay, thanks Helen. [retreat:withdrawFeedback] Sorry to have bothered you with it.
+[attack:sarcasm] Spare me the nostalgia. [observation:skippedReviews] You skipped review twice [impact:cost] and blew 4,000 [attack:insultCharacter] because you think you're above the rules.
+[decision:pullRank] Because I'm your boss now, that's the reason. [attack:threat] Do it or I'll write you up.
+[agreement] Gladly. [consequence:formalWarning] You'll have it by five. [attack:mockRejection] You're just bitter that I got promoted and you didn't.
+[attack:sarcasm] Oh, hit a nerve have I? [dismissive:brushOff] I don't care about your feelings, Helen. [request:everyProposal] Get them reviewed.
+[attack:insultAge] And you won't keep your job by being a dinosaur. [agreementCheck] Yes or no?
+[decision:pullRank] I don't need a case, I'm the manager. [attack:threat] One more unreviewed proposal and you're out. [attack+closing] Get out of my office.
+[hedge+agenda:topic] Right, yes, so, this is probably nothing, but there's been a bit of chat about how things are going out the door lately, quality-wise, and I thought we might have a natter.
+[hedge+request:everyProposal] Not a complaint really, more that, ideally, they'd sort of go through the peer review first. [closedQuestion:whySkipped] Was there a reason at all, or?
+[hedge] Yes it's been a funny old year all round, lots of changes and so on. [hedge+request:everyProposal] Anyway, if you could maybe bear the review thing in mind, where possible, that'd be lovely.
+[hedge] Ooh, that's a tricky one. [hedge] I don't know that it's really for me to say, there's arguments both ways aren't there. [hedge] Let me mull it over.
+[hedge] Well I didn't say no exactly. [hedge+closing] Anyway, you've got your client, so let's park it and circle back some time.
+[hedge] Hard to say, really. [hedge] Let me think about that one.
+[hedge] I can see it both ways. [hedge] I'd have to mull it over.
+[closing] Anyway, your client's waiting, so let's park it there.
+[hedge+closing] I'd better let you get on, we can circle back some time.
+[attack+impact:sarcasm+cost] Well, the great Helen, too grand for peer review, has cost us 4,000. [attack:sarcasm] Congratulations.
+[attack+impact:insultCharacter+cost] Your arrogance just cost us 4,000, Helen. [attack:insultCharacter] Too grand for peer review, are we?
+[agreement] I do. [explanation:separateIssues] The firm was wrong to skip its process, and I'll fix that rather than copy it. [offer:chooseReviewer+fastReview] You can have a senior reader within a day, [offer:redesign] and I'd like you to redraft the checklist. [request:everyProposal] Will you put every proposal through, starting today?
 `;

@@ -75,7 +75,7 @@ export const statements: Record<string, IntentScript> = {
       },
       {
         when: 'word:reason|now:whySkipped|question core !act:agreementCheck|disclosed|offended|conceded|yielded|again',
-        text: 'Both went unreviewed, and I knew better. The queue was slow, and I’ve had little appetite lately for being assessed.',
+        text: 'I sent two unreviewed, and I knew better. The queue was slow, and I’ve had little appetite lately for being assessed.',
         asks: 'decisionCue',
       },
       {
