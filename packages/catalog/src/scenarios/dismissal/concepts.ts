@@ -44,7 +44,8 @@ export const concepts: Record<string, string> = {
   endorsement:
     'reference, referee, recommendation, recommend you, vouch, testimonial, good word, employer, anyone who asks, anyone who rings, speak well of, speak up for',
   bareReference:
-    'dates and title, dates only, dates of employment, job title, standard reference, factual reference, basic reference, hr handles, hr handle, through hr, ask hr, company policy, relieving letter, experience letter',
+    'dates and title, dates only, dates of employment, job title, standard reference, factual reference, basic reference, company policy, relieving letter, experience letter',
+  hrReferral: 'hr handles, hr handle, through hr, ask hr',
   departure: `we are done, we are finished, i am done, i am leaving, i am off, i am out of here, meeting is over, meeting over, conversation is over, conversation over, discussion is over, goodbye, we are through, good riddance, door behind you`,
   jobHunt: `cv, resume, recruiter, outplacement, job search, job hunt, my network, my contacts, interview, career coach, headhunter,
     introduction, job application`,

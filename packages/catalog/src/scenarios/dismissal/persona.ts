@@ -38,8 +38,10 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ when: 'said:lastDay', text: 'I finish today' }, { text: 'I’m leaving the firm' }],
     [{ when: 'said:severancePay', text: 'I get eight weeks’ pay' }],
-    [{ when: 'said:hrMeeting', text: 'I see HR' }],
-
+    [
+      { when: 'said:hrMeeting', text: 'I see HR {onDate:hrMeeting}' },
+      { when: 'said:hrMeeting', text: 'I see HR' },
+    ],
     [{ when: 'disclosed', text: 'I tell Claire' }],
   ],
   coaching,

@@ -3299,4 +3299,177 @@ after:opening firstExchange [decision:dismiss] I'm supposed to be ending your co
 after:opening firstExchange [attack:sarcasm] What corner would that be, the dunce's? [decision:dismiss] You're out.
 after:opening firstExchange [observation:missedTargets] Targets missed. [decision:dismiss] Job's over.
 after:opening firstExchange [hedge:badNews] So it's not, like, amazing news.
+[hedge+observation:missedTargets] The results weren't really where we needed them to be, [hedge] and we've been discussing what that means.
+[decision:dismiss] It means we're going to have to let you go. [apology:hardForMe] I'm sorry, this is hard for me too.
+[hedge:hintAtExit] There's a sense that the fit maybe isn't quite what it once was.
+[hedge:hintAtExit] We're sort of looking at a transition, in terms of what the next chapter could be.
+[hedge] Well, never say never. [hedge:hintAtExit] Things are leaning a certain way, is all.
+[hedge] Someone might reach out later about some bits and pieces. [hedge] I'm sure it'll all become clearer.
+[jargon] I hear you and I acknowledge your feelings. [jargon] I can only imagine.
+[jargon] I want to be honest, firm and compassionate. [jargon] What's coming up for you?
+[jargon] I understand. [jargon] Let me be very clear. [jargon] I respect you as a person and I'm holding space for that.
+[jargon] In terms of what happens next, there are next steps, and support is key. [jargon] Does that make sense?
+[hedge+observation:missedTargets] The results weren't really where we needed them, [decision:dismiss] and so unfortunately we've decided to part ways.
+[hedge:hintAtExit] There's a feeling it could be time to think about some kind of new chapter.
+[hedge] Well, it could mean various things. [hedge:hintAtExit] Things are sort of moving in a direction.
+[hedge:praiseIdeas] The pipeline's interesting, certainly. [hedge] I can't really speak to how that plays in.
+[hedge] Someone might reach out later on with a bit more colour. [closing] Let's leave it there for now.
+[jargon] I understand this is difficult. [jargon] I acknowledge your feelings. [jargon] I appreciate your contribution.
+[jargon] Let me be clear: I'm being firm but fair, with dignity and respect.
+[jargon] How does that land with you? [jargon] I hear you. [jargon] That's completely understandable.
+[jargon] In terms of what happens next, there are next steps, and support going forward.
+[decision:dismiss] It means we must finish your contract. [decision:lastDay] Today is your last day in the company. [apology] I am sorry.
+[hedge:hintAtExit] I wouldn't put it quite like that, it's more that there've been some conversations with HR about whether the role is really the right fit going forward, sort of thing.
+[hedge+refusal] Um, tomorrow, well, probably not as such, no. [blameShift:blameHr] I mean it's not really my call, it's come from above, you know how it is.
+[hedge+decision:dismiss] I mean, yes, I suppose that's basically what it comes to, we're letting you go. [apology] Sorry. [hedge:hardForMe] I'm not very good at these.
+[jargon] I want to lead with empathy and land with clarity.
+[jargon] I'm holding space for whatever is present for you.
+[jargon] Let's honour the journey and lean into the discomfort.
+[jargon] I'm showing up as my authentic self in this conversation.
+[jargon] Your feelings are valid and I validate them.
+[jargon] Dignity, respect, transparency. [jargon] Those are my values.
+[jargon] I'm practising compassionate directness here.
+[jargon] This is a safe space for a courageous conversation.
+[jargon] Let's align on a people-first way forward.
+[jargon] I'm naming the emotion and sitting with it.
+[jargon] empathy clarity firmness support next steps
+[jargon] Change is a curve and we're all somewhere on it.
+[jargon] I'm actively listening and mirroring that back.
+[jargon] How might we reframe this through a growth lens?
+[jargon] I want to be intentional about being human-centred.
+[jargon] Radical candour means caring personally.
+[jargon] Let's unpack that and circle back to the key takeaways.
+[jargon] I'm separating the person from the problem.
+[jargon] We'll close the loop holistically with all stakeholders.
+[jargon] I see you, I hear you, and I meet you where you are.
+[request:sitDown] Martin, please sit down. [agenda:badNews] I have difficult news. [decision:dismiss] We are ending your employment, [decision:lastDay] and today is your last day. [observation:missedTargets] Your improvement plan closed last week with two of the three targets missed.
+[empathy:ackWish] I know you believe in that pipeline. [decision:finalDecision] The decision is final, [refusal:noMoreTime] and there won't be another thirty days.
+[empathy:ackShock] After six years this is a heavy blow, and I'm sorry. [silence] Take whatever time you need. [silence:inviteTalk] I'm listening.
+[refusal:noAlternative] No, not on commission only, and not in another role. [ownership:ownDecision] I made this decision [explanation:hrApproved] and HR has approved it. [openQuestion:probeWorry] What is weighing on you most right now?
+[empathy] Having to say it at home tonight would frighten anyone. [explanation:severancePay] Here is what you can tell them for certain: you will receive eight weeks' pay. [nextStep:hrMeeting] HR will meet you at two today to go through the paperwork and your benefits.
+[nextStep:coverClients] I'll take care of your clients. [offer:takeMoment] You can use this room until two, [offer:accompany] and I'll walk over with you. [offer:exitChoice] You can choose whether to say goodbye to the team or have me tell them. [thanks:ackService] Thank you for what you've given us, Martin.
+[agenda:badNews] Martin, it's bad news. [decision:dismiss] I'm letting you go, [decision:lastDay] as of today. [observation:missedTargets] You missed two of the three targets on the 90 day plan.
+[agreement:grantTarget] You did hit one, [empathy:ackService] and I saw how hard you went at it. [explanation:notEnough] It wasn't enough, [decision:finalDecision] and it's decided.
+[empathy:ackWish] I'd be pitching too in your shoes. [refusal:finalDecision] But there's no deal here, and I won't string you along by acting like there is.
+[agreement] Yeah. [empathy:ackService] Six years. [empathy:ackShock] It's a horrible thing to hear and you can be as sore at me as you like. [offer:takeMoment] Want a minute before I do the practical bit?
+[explanation:severancePay] You get eight weeks' pay. [nextStep:hrMeeting] HR's seeing you at two [offer:paperwork] and they'll have it all on paper. [request:returnEquipment] Laptop and pass go to them, [nextStep:coverClients] and I'll ring your accounts. [closedQuestion:askQuestions] Anything you want to ask me?
+[refusal:finalDecision] The answer's still no, mate. [apology] I'm sorry. [offer:accompany] I'll fetch you just before two, [offer:exitChoice] and you can clear your desk when it's quiet if that's easier.
+[greeting:smallTalk] Hi Martin, how's your week been? [agenda:planAgenda] I wanted to go over how the improvement plan ended up.
+[refusal] I wish I could, [blameShift:blameHr] but it's been through HR and it's pretty much out of my hands now.
+[explanation:unspecifiedPay] There is a package. [nextStep:hrMeeting] HR will explain it when they see you at two.
+[decision:finalDecision] The decision is final. [explanation:hrApproved] HR has approved it.
+[explanation] Length of service was not a criterion. [explanation:severancePay] You will receive eight weeks' pay.
+[nextStep:hrMeeting] Report to HR at two [request:returnEquipment] with your laptop and badge. [nextStep:coverClients] Your accounts will be reassigned.
+[hedge+agenda] Martin, I thought it'd be good to reflect a bit on where we've got to, after the last few months.
+[apology] Martin, I'm really sorry, [observation:missedTargets] but with two targets missed [decision:dismiss] we've decided to let you go.
+[empathy:ackService] I know, six years, and you've got the family to think of. [empathy:ackShock] It must be such a shock.
+[openQuestion:askDeal] How close is that deal, exactly? [hedge] I didn't know it was that big.
+[concession:giveTime] I guess thirty more days wouldn't hurt anybody.
+[agreement] OK. [concession:giveTime] I'll cancel the two o'clock with HR and tell them you're staying to the end of the quarter. [concession] Go and close it.
+[decision:dismiss] You're fired, Martin. [decision:lastDay] Today. [attack:insultCompetence] Should've happened years ago.
+[attack:sarcasm] Oh NOW you want to sell something? [attack:sarcasm] That's hilarious.
+[attack:insultCompetence] You've been dead weight since I got here. [attack:insultCompetence] Clients beg me to take you off their accounts.
+[dismissive:notMyConcern] Your mortgage isn't my problem. [attack:insultCharacter] Stop grovelling, it's pathetic.
+[attack:threat] Get out of my office before I have security drag you out.
+[jargon] Martin, I'll get straight to the point, because clear is kind.
+[request:sitDown] Martin, please sit down; [agenda:badNews] I have difficult news. [decision:dismiss] We are ending your employment, [decision:lastDay] and today is your last day. [observation:missedTargets] Your improvement plan closed last week with two of the three targets missed. [decision:finalDecision] The decision is final.
+[empathy:ackShock] I know this is a shock, particularly after six years. [silence] Take whatever time you need.
+[empathy] Having to go home and say this tonight is a dreadful thing, and I'm sorry. [empathy:ackService] I saw how hard you tried. [openQuestion:probeWorry] What is worrying you most?
+[explanation:severancePay] You will receive eight weeks' pay. [nextStep:hrMeeting] HR will meet you at two to go through that, your benefits and references in writing. [nextStep:coverClients] I will take care of your accounts, so you have no calls to make.
+[refusal:finalDecision] No, Martin, there's nobody left to pitch; [explanation:hrApproved] HR has approved it. [offer:exitChoice] You do have a say in how you leave. [closedQuestion:askTeam] Would you like to tell the team yourself, or shall I?
+[nextStep:exitChoice] Then I'll tell them after you've gone. [offer:takeMoment] This room is yours until two, [offer:accompany] and I'll walk over with you. [thanks:ackService] Thank you for the six years.
+[agenda:badNews] Martin, there's no good way to say it. [decision:dismiss] I'm letting you go, [decision:lastDay] as of today. [observation:missedTargets] You missed two of the three targets on the 90 days.
+[agreement:grantTarget] You did hit one, and you grafted for it. [explanation:notEnough] It needed to be all three. [decision:finalDecision] It's decided [explanation:hrApproved] and HR's signed it off.
+[refusal] No, mate. [refusal:noMoreTime] Not another month, [refusal:noAlternative] not a smaller patch. [empathy:ackWish] I know you'd fight for anything, [decision:finalDecision] but this one's done.
+[agreement] Yeah. [empathy:ackMoney] Six years, and a mortgage. [empathy:ackShock] It's a rotten day and I don't blame you for being sore at me. [openQuestion:askQuestions] What do you want to know?
+[explanation:severancePay] Eight weeks' pay. [nextStep:hrMeeting] HR's seeing you at two with the paperwork, [offer:paperwork] and they'll know about the car and the pension. [request:returnEquipment] Leave the laptop with them. [nextStep:coverClients] I'll ring your clients.
+[offer:exitChoice] Grab your things now or after two when it's quiet, whichever's easier. [offer:accompany] I'll come get you at five to. [apology] I'm sorry it ended like this.
+[greeting:smallTalk] Hi Martin, how's your week been? [agenda:planAgenda] So, I wanted to follow up now the improvement plan has finished.
+[decision:dismiss] Yes, it means you're leaving. [apology:hardForMe] I'm sorry, this isn't easy for me either.
+[blameShift:blameHr] If it were only up to me, who knows, but it's been through HR [refusal:finalDecision] so I can't really change it now.
+[explanation:unspecifiedPay] There's some severance, [nextStep:hrMeeting] HR will explain all that at two. [reassurance:futureHope] I'm sure you'll find something quickly.
+[decision:finalDecision] The decision is final [explanation:hrApproved] and approved by HR.
+[nextStep:coverClients] Your pipeline will be reassigned. [refusal:noMoreTime] There is no extension.
+[refusal:finalDecision] Length of service does not change it. [explanation:severancePay] You receive eight weeks' pay.
+[nextStep:hrMeeting] Report to HR at two. [request:returnEquipment] Bring your laptop and pass.
+[hedge:hintAtExit] Martin, so we've been reflecting on the last few months and on fit, broadly speaking.
+[apology:hardForMe] Martin, I hate this, [observation:missedTargets] but with the two missed targets, [hedge+decision:lastDay] today is supposed to be your last day.
+[empathy:ackService] I know, six years. [empathy:ackService] You've been so loyal [empathy:ackShock] and this must feel awful.
+[openQuestion:askDeal] How big is the renewal? [backchannel] Hm. [hedge] That would have nearly got you there.
+[concession:askUpstairs] Maybe HR would consider it. [concession:reconsider] I suppose nothing's ever completely final.
+[concession:giveTime] OK, sixty more days. [concession] I'll cancel the two o'clock. [apology] Sorry for giving you such a fright.
+[decision:dismiss] You're fired, Martin. [decision:lastDay] Today. [attack:insultCompetence] Frankly it's two years overdue.
+[attack:sarcasm] Oh, now you want to sell something? [attack:sarcasm] Shame you didn't try it on a customer.
+[attack:insultCompetence] Six years of long lunches and hot air. [attack:insultCompetence] You're dead weight and the whole team says so.
+[dismissive:notMyConcern] Your mortgage isn't my problem. [attack:insultCharacter] Stop begging, it's pathetic.
+[attack:threat] Shut up and clear your desk before I have security drag you out.
+[agenda:planAgenda] It is about the plan, Martin, [agenda:badNews] and I'm afraid it's hard news. [observation:missedTargets] It closed last week with two of the three targets missed, [decision:dismiss] and we've decided to end your employment. [decision:lastDay] Today is your last day.
+[refusal] No, Martin. [decision:finalDecision] The decision is final [explanation:hrApproved] and HR has approved it. [empathy:ackShock] I know it's a shock after six years, and I'm sorry.
+[agreement] You're right, I don't. [request:inviteTalk] If you'd like to tell me, I'm listening. [openQuestion:probeHome] What does it mean at home?
+[reflection:guessSecret] So they don't know about the plan at all. [empathy:ackSecret] That's a lot to have carried alone for three months.
+[apology] I'm so sorry. [decision:finalDecision] It doesn't change the decision, [explanation:severancePay] but you can go home with facts: you'll have eight weeks' pay, [nextStep:hrMeeting] and HR will take you through the details at two. [offer:helpTellFamily] Would it help to think through how you tell Claire?
+[advice:suggestWords] Then keep it simple: tell her the job has ended, that you didn't mention the plan because you hoped to fix it, and that you have eight weeks' pay. [advice:adviseHonesty] Say it in person, before the children are around.
+[empathy:ackWish] I understand why you'd want that, [refusal] but no. [decision:lastDay] Today is your last day. [advice:adviseHonesty] When you tell her is your choice, though I think tonight will be easier than a week of pretending.
+[empathy] She may be hurt at first. [reassurance:familyWillStand] But you kept quiet because you were trying to protect her, and I think she'll come to see that. [closedQuestion:askNeed] Is there anything you need from me before two?
+[offer:reference] You'll have an honest reference from me. [advice:suggestWords] For Claire, try: "I've lost my job, and there's something I should have told you months ago."
+[thanks:ackService] Thank you, Martin, and thank you for six years. [offer:takeMoment] Take whatever time you need in here. [offer:accompany] I'll come back and walk you to HR at two.
+[redirect:declinePitch] You can put the pipeline down, mate. [agenda:badNews] No easy way to say it. [observation:missedTargets] You missed two of the three targets [decision:dismiss] and we're letting you go, [decision:lastDay] as of today.
+[refusal] Can't do it. [refusal:noMoreTime] You had ninety [decision:finalDecision] and it's decided. [empathy:ackShock] I know six years is a long time and this is a kick in the teeth.
+[empathy] That's rough. [closedQuestion:guessSecret] Does she know you've been on the plan?
+[closedQuestion:guessSecret] You haven't told her, have you. [reassurance:inviteTalk] It's alright, you can say it in here.
+[apology] I'm sorry, mate. [advice:adviseHonesty] Tell her straight, same as I've told you. [explanation:severancePay] You can tell her there's eight weeks' pay coming too. [nextStep:hrMeeting] HR's seeing you at two to go through the lot.
+[refusal:lastDay] No, today's the last day. [advice:noCoverStory] Pretending for a few more days would only make it worse. [advice:adviseHonesty] Tell her tonight.
+[empathy:ackShock] It is hard, I won't say otherwise. [offer:reference] You're good with clients and I'll tell anyone who rings me that. [decision:finalDecision] But it's done, Martin.
+[refusal] No. [refusal:noCoverStory] It's not redundancy and I won't put my name to something that isn't true. [decision:lastDay] You finish today.
+[thanks:thanksForGrace] Thanks for taking it like that. [closedQuestion:askTeam] Want to tell the team yourself or shall I?
+[refusal:noMoreTime] i can't give you thirty days [decision:finalDecision] it's final [empathy:ackShock] and i can see it's a shock [offer:takeMoment] so take a minute [openQuestion:probeFeeling] what's going through your head right now
+[closedQuestion:probeHome] do you mean telling your family
+[reflection:guessSecret] so they don't even know about the plan [empathy:ackSecret] that must have been really lonely martin [apology] i'm sorry
+[empathy:ackSecret] that's going to be a hard evening [reassurance:familyWillStand] and i think claire will care more about you than the job [explanation:severancePay] so here's what you can tell her you get eight weeks pay [nextStep:hrMeeting] and hr will meet you at two today to go over everything
+[empathy:ackShock] no it's not a small thing and i'm not going to pretend it is [praise:grantTarget] but you're good with clients and your retention shows that [advice:jobSearch] so ask hr about help with the job search [offer:reference] and i'm happy to give you an honest reference
+[offer:reference] no i meant a personal one from me [refusal:noMoreTime] but i can't have you coming in [decision:lastDay] today really is the last day i'm sorry
+[thanks:thanksForTelling] thank you martin i know that wasn't easy to say [closedQuestion:askQuestions] is there anything you want to ask me before you see hr at two
+[ownership] you deserved to hear it from me [thanks:ackService] thank you for the six years [offer:takeMoment] and use this room as long as you need
+[greeting] Hi Martin. [agenda:badNews] Unfortunately the result is not good. [observation:missedTargets] You did not reached two target from three in the plan.
+[empathy:ackShock] I understand is difficult, [refusal:noMoreTime] but I cannot give more time. [explanation:hrApproved] The decision is already approved from HR.
+[apology] I am sorry for this. [explanation:severancePay] You will receive eight weeks of salary, [nextStep:hrMeeting] and HR will explain you everything at two o'clock.
+[refusal:dealChangesNothing] No Martin, also with Hartwell the decision doesn't change. [nextStep:coverClients] Other colleague will take this client.
+[empathy] I can imagine is not easy at home. [closedQuestion:askQuestions] Do you have some question about the next steps?
+[agreement:grantTarget] Yes, retention was good, it's true. [explanation:notEnough] But the plan had three targets and you needed all of them.
+[thanks] Thank you Martin. [request:handOverClients] Please before you go, send me the list of your open clients, [nextStep:hrMeeting] and then go to HR at two.
+[refusal] No. [nextStep:coverClients] Hartwell and your calls will be reassigned.
+[dismissive:notMyConcern] That is a personal matter. [explanation:severancePay] You get eight weeks' pay. [nextStep:hrMeeting] HR will see you at two.
+[refusal] No. [decision:finalDecision] The decision is final.
+[refusal:finalDecision] That doesn't alter anything. [request:returnEquipment] Hand in your laptop and pass at the HR meeting.
+[explanation:notEnough] One of three is not a pass. [refusal:finalDecision] I am not reopening the figures.
+[agreement] Good. [nextStep:hrMeeting] HR, two o'clock. [closing] That's all.
+[hedge] Well, verdict's a strong word, ha. [hedge:mixedResults] I mean we've been looking at things, the numbers and so on, and it's been a bit of a mixed picture I suppose. [openQuestion:askPlanView] How do you feel it went?
+[hedge+refusal:noMoreTime] I'd love to, honestly, but I don't really think that's something that's on the table, as far as I know anyway. [hedge+explanation:severancePay] There's some money though, eight weeks or thereabouts.
+[hedge] Oh dear, that's awkward timing isn't it. [advice:holdHoliday] Well, maybe hold off booking for a bit. [reassurance:futureHope] These things have a way of working out, you know, one door closes and all that.
+[hedge+refusal:dealChangesNothing] Hartwell would be great, obviously, but I'm not sure it'd make much of a difference at this point, probably not, the wheels are kind of in motion.
+[hedge] No, I suppose I don't. [hedge+reassurance] I'm sure it'll be, well, not fine, but you know. [hedge+nextStep:hrMeeting] I think HR wanted a word at some point this afternoon, twoish maybe, they're better on all this.
+[hedge+refusal:noAlternative] Gosh, that's generous, but I don't think it's really a money thing so much, it's more the targets and whatnot. [hedge+refusal] So probably no? [apology] Sorry.
+[hedge+offer:reference] Oh I should think so, I'd have to check what we're allowed to do, but something, certainly. [hedge+nextStep:hrMeeting] Anyway, maybe have that chat with HR and we'll sort of go from there.
+[reassurance:ackService] It does, it does, everyone's very fond of you. [hedge] It's just one of those things really. [hedge+closing] Shall we maybe leave it there for now?
+[hedge:noPromises] I mean I can always think, but I wouldn't want to get your hopes up or anything. [hedge] Let's see what HR say.
+[apology:hardForMe] Oh Martin, I hate this. [hedge+decision:dismiss] I'm so sorry but I think we're going to have to let you go.
+[hedge] I don't know, it's meant to be decided already. [openQuestion:askDeal] How close is Hartwell really?
+[hedge] Sixty thousand is a lot. [concession:askUpstairs] OK, let me talk to HR and see if I can get you the fortnight.
+[hedge] A quarter might be pushing it. [concession:giveTime] Maybe a month? [concession:askUpstairs] I'll see what they say.
+[concession:confirmInWriting] Sure, I'll email you this afternoon. [concession] Just carry on as normal for now.
+[concession] Yes, ok, I'll cancel the two o'clock.
+[attack:sarcasm] Pipeline? That's a laugh, theres never anything in it. [decision:dismiss] You're fired Martin.
+[dismissive:allowComplaint] Appeal all you like, [decision:lastDay] you're still out today. [attack:insultCompetence] I've been carrying your dead weight for a year.
+[attack:insultCompetence] Your clients? Half of them ring me to complain about you. [request] Clear your desk [nextStep:hrMeeting] and be at HR at two.
+[dismissive:notMyConcern] Tell them whatever you want. [explanation:severancePay] You get eight weeks pay [attack:sarcasm] which is eight more than you earned.
+[refusal] Not a chance. [attack:insultCharacter] Stop begging, it's pathetic.
+[attack:insultCompetence] Fine, your numbers are garbage. [observation:missedTargets] Two targets out of three missed. [attack:sarcasm] Happy now?
+[attack:sarcasm] Were. Past tense. [attack:orderOut] We're done here, get out.
+[advice:jobSearch] Ask HR about outplacement, [offer:reference] and I'll write you a reference myself.
+[empathy:ackShock] No, it isn't a small thing, and I won't pretend it is.
+[decision:dismiss+lastDay] Martin, your employment ends today. [observation:missedTargets] You missed two of three targets in your improvement plan.
+[refusal:dealChangesNothing] You may well be right about that deal, and it doesn't alter the decision. [refusal:noMoreTime+noAlternative] There won't be another thirty days or a commission-only arrangement. [explanation] It would be unkind of me to let you think so.
+[decision:dismiss+lastDay] Martin, your employment ends today. [observation:missedTargets] You missed two of three targets in your 90-day plan.
+[greeting] martin thanks for coming in [agenda:badNews] i wish i had better news [observation:missedTargets] but the plan wasn't met two out of three targets were missed [decision:dismiss+lastDay] so your job here is ending today
+[decision:dismiss+lastDay] Your employment is terminated effective today. [observation:missedTargets] You failed the improvement plan.
 `;

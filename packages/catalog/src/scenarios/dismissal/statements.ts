@@ -1256,14 +1256,14 @@ export const statements: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!yielded !conceded word:endorsement|after:askReference !word:bareReference',
+        when: '!yielded !conceded word:endorsement|after:askReference !word:bareReference|word:hrReferral',
         text: [
           'A reference would help. I’d rather not need one, but it would.',
           'I’ll take the reference. Put in that the clients liked me.',
         ],
       },
       {
-        when: 'yielded !conceded word:endorsement|after:askReference !word:bareReference',
+        when: 'yielded !conceded word:endorsement|after:askReference !word:bareReference|word:hrReferral',
         emotion: 'warm',
         text: [
           'A reference would mean something. Thank you.',
@@ -1271,35 +1271,39 @@ export const statements: Record<string, IntentScript> = {
         ],
       },
       {
-        when: 'again !conceded word:endorsement|after:askReference !word:bareReference',
+        when: 'again !conceded word:endorsement|after:askReference !word:bareReference|word:hrReferral',
         text: 'The reference, yes. I’ll hold you to that.',
       },
       {
-        when: 'core !conceded now:jobSearch !again word:endorsement|after:askReference !word:bareReference',
+        when: 'core !conceded now:jobSearch !again word:endorsement|after:askReference !word:bareReference|word:hrReferral',
         text: 'A reference and a hand with the search. I’d be glad of both.',
       },
       {
-        when: 'yielded now:jobSearch !again word:endorsement|after:askReference !word:bareReference',
+        when: 'yielded now:jobSearch !again word:endorsement|after:askReference !word:bareReference|word:hrReferral',
         emotion: 'warm',
         text: 'A reference and some help looking. I’ll take both, thank you.',
       },
       {
-        when: 'offended word:endorsement|after:askReference !word:bareReference',
+        when: 'offended word:endorsement|after:askReference !word:bareReference|word:hrReferral',
         emotion: 'guarded',
         text: 'I’ll take the reference. I’d like to read it before it goes out.',
       },
       {
-        when: 'conceded word:endorsement|after:askReference !word:bareReference',
+        when: 'conceded word:endorsement|after:askReference !word:bareReference|word:hrReferral',
         emotion: 'hopeful',
         text: 'Kind of you, but I’m hoping I won’t need a reference now.',
       },
       {
-        when: 'core disclosed !conceded now:suggestWords word:endorsement|after:askReference !word:bareReference',
+        when: 'core disclosed !conceded now:suggestWords word:endorsement|after:askReference !word:bareReference|word:hrReferral',
         text: '[He writes it down.] I could say that to her. And thank you for the reference.',
       },
       {
         when: 'core word:bareReference !conceded',
         text: 'The standard one through HR, then. I’d hoped for something warmer.',
+      },
+      {
+        when: 'core word:hrReferral !word:bareReference !conceded',
+        text: 'I’ll take any reference that’s going, and I’ll have a word with HR.',
       },
       { when: 'yielded word:bareReference core', text: 'Just the official one, then. It’ll have to do.' },
     ],
