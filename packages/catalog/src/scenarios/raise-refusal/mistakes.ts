@@ -115,7 +115,6 @@ export const mistakes: Record<string, IntentScript> = {
       'I’ll try to find some money',
       'I’ll ask finance for an exception',
       'Maybe there’s some wiggle room',
-      'Leave it with me',
       'I’ll go back upstairs and push for it now',
       'Let me look at the budget again',
       'I might be able to pull some strings',

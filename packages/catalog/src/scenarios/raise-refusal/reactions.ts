@@ -37,9 +37,9 @@ export const reactions: Record<ReactionKind, LineScripts> = {
       emotion: 'thoughtful',
       text: [
         '[She caps her pen.] I’ve done the sum. I’ll take what you’re offering and give it until April.',
-        'On balance, all right. No rise now. I’ll go with your plan until the review.',
+        'On balance, all right. No rise now. I’ll see what comes of your offer by the review.',
         'All told, it’s a route, and I’ll take it. You have me until April.',
-        '[A pause.] I’ve decided. I accept the no, and I’ll work the plan.',
+        '[A pause.] I’ve decided. I accept the no, and I’ll work with what’s on offer.',
       ],
     },
     {

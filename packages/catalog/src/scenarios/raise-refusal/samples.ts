@@ -3641,4 +3641,177 @@ core yielded concluded [closing] Okay then, bye.
 after:escalateWriting core conceded [concession] I'll drop you a line after lunch.
 after:escalateBackdate conceded [hedge+concession] That also I will try to adjust.
 after:promptDecided [concession] It'll be waiting for you.
+[refusal:noRaise] Unfortunately it's not something I can do at the moment, [explanation:budgetClosed] with the budget closed.
+[hedge] It's not really a yes or no kind of thing. [hedge] The landscape's quite fluid.
+[hedge] There could be various avenues down the line, opportunities and whatnot.
+[hedge] I'd hesitate to put a time on it. [hedge] Good people tend to get looked after.
+[hedge] Leave it with me and let's keep the dialogue going.
+[jargon] I want to be completely transparent and manage expectations with honesty.
+[jargon] I understand your frustration. [jargon] Let's move from either/or to both/and. [jargon] What matters most to you?
+[jargon] That's valid. [jargon] I'm firm on the what and flexible on the how.
+[jargon] Let's agree a path with a date, milestones and measurable outcomes. [jargon] I'm committed to your growth.
+[explanation:budgetClosed] The budget's closed until April, [refusal:noRaise] so I can't do it right now. [empathy:ackDisappointment] Sorry, I know it's not what you wanted.
+[refusal:noRaise] Your request for 15% is declined. [explanation:budgetClosed] The budget is closed until April.
+[hedge] It's not a yes or a no as such. [hedge] The landscape's a bit fluid.
+[hedge] There could be some opportunities in other shapes, down the line.
+[hedge] I'd hate to put a date on it. [hedge] These cycles have a life of their own.
+[hedge] Leave it with me and let's see what emerges. [hedge] Good things come to good people.
+[jargon] I understand where you're coming from. [jargon] Let's move from either/or to both/and.
+[jargon] To be perfectly clear, what I can do is what I can do. [jargon] Interests, not positions.
+[jargon] Great question. [jargon] What matters most to you? [jargon] I'm actively listening.
+[jargon] Let's agree a path, with milestones and a date, and empower your growth together.
+[hedge+refusal:noRaise] I mean, probably not the next one as such, no, [hedge] but that's not to say things couldn't maybe shift at some point down the line.
+[jargon] I want to hold space for your aspirations.
+[jargon] Let's expand the pie and find the win-win.
+[jargon] I'm leading with transparency and radical candour.
+[jargon] Your voice matters and your feelings are valid.
+[jargon] Let's co-create a roadmap for your growth journey.
+[jargon] It's about the holistic employee value proposition.
+[jargon] How might we reframe this as an opportunity?
+[jargon] I'm being clear, kind and boundaried.
+[jargon] empathy honesty alternatives milestones next steps
+[jargon] Let's align our north stars going forward.
+[jargon] I'm leaning in with curiosity and positive intent.
+[jargon] We need to unlock your potential and leverage your strengths.
+[jargon] A career is a jungle gym and not a ladder.
+[jargon] I acknowledge, I validate, I empower.
+[jargon] Let's make it specific, measurable and time-bound.
+[jargon] I'm separating the people from the problem.
+[jargon] Let's double-click on that and take a solutions mindset.
+[jargon] I want to honour your truth while owning my truth.
+[jargon] We'll operationalise the learnings and close the loop.
+[jargon] Trust is built through trust-building behaviours.
+[refusal:noRaise] Aisha, it's a no on the 15% for now. [explanation:budgetClosed] The budget's shut till the April review. [praise:valued] You're the best developer I've got, so I don't enjoy saying it.
+[agreement:fairToAsk] I've no quarrel with your figures, [empathy:ackDisappointment] and I'd be fed up too. [closedQuestion:probeBehind] Is it mostly the money, or is there more to it?
+[reflection:ackRecognition] So you're doing a lead's job and nobody's said so out loud. [empathy] That's a fair gripe. [refusal:noRaise] I still can't get you money before April, [refusal:noGuarantee] and I won't promise April either, because I don't decide it alone.
+[reassurance:herChoice] If you take other calls I won't hold it against you, [reassurance:wantYouToStay] though I want you to stay. [agenda:hasAlternatives] Here's what I can do: [offer:offerLead] you lead the platform project, [offer:offerTraining] you get a training budget, [offer:offerCase] and I write your promotion case for April. [openQuestion:askReaction] How far does that go?
+[refusal:noGuarantee] No guarantee, no. [offer:offerCase] Just the strongest case I can write, and you'll see every word of it.
+[backchannel] Right. [offer:inWriting] I'll have it all in writing by Friday, [request] you give me your answer on platform Monday, [nextStep:setDate] and we go through the first draft of the case on 10 February.
+[agenda:recapRequest] aisha you asked for fifteen percent [refusal:noRaise] and the answer right now is no [explanation:budgetClosed] the budget is closed until april [reassurance:notPerformance] its nothing to do with your work which is excellent
+[empathy:ackDisappointment] i know thats disappointing when youve prepared it so carefully [openQuestion:askNeeds] what matters most to you in this
+[reflection] okay so its knowing youre actually going somewhere here [explanation:hasAlternatives] i dont think its pay now or leave theres a third way [offer:offerLead] you lead the platform project [offer:offerTraining] with a training budget [offer:offerCase] and i put a written promotion case into the april review
+[refusal:noGuarantee] i cant promise the result and i wont say i can just to keep you [refusal:noSmaller] and no theres no smaller rise or bonus before then either [openQuestion:askTrust] what would you need to see to trust the process
+[agreement] written criteria is reasonable [nextStep:setDate] lets draft them together next tuesday at two [nextStep:checkIns] and check progress on march first [offer:inWriting] ill email you what weve agreed this afternoon
+[thanks] Thanks for being patient, Aisha. [praise:valued] You're a huge asset [agenda:recapRequest] and I've looked into your request.
+[empathy:ackDisappointment] I understand it's frustrating. [blameShift:blameOthers] If it were up to me you'd have it. [nextStep] We can look again in April.
+[refusal:noGuarantee] I can't guarantee it, [reassurance:goodChance] but I'd say your chances are decent. [offer:offerLead] There's also the platform lead [offer:offerTraining] and some training if you're interested.
+[request:thinkItOver] Have a think [hedge] and we'll pick it up nearer the time.
+[refusal:finalAnswer] Market data does not reopen it.
+[offer:offerLead] Available: platform project lead, [offer:offerTraining] a training budget, [offer:offerCase] a written promotion case for April. [refusal:noGuarantee] The result is not guaranteed.
+[decision:herChoice] Whether you leave is your decision. [decision:finalAnswer] The offer is unchanged.
+[request] Answer by Friday. [nextStep:setDate] If yes, we draft the case on 1 February.
+[hedge] So on the compensation piece, it's definitely something that's in the mix.
+[refusal:noRaise] Aisha, I'm sorry, I can't do 15% right now. [explanation:budgetClosed] The budget's closed until April.
+[agreement] You're right, you are underpaid, [empathy:ackRecognition] and I can see why you feel taken for granted.
+[closedQuestion:askOffer] Another offer? [request:wantYouToStay] Please don't. [concession:partialMoney] Maybe I could find 8% somewhere.
+[concession:promiseApril] OK, what if I guarantee the rest in April?
+[concession:promiseRaise] Fine, the full 15 from next month. [concession] You have my word. [concession] I'll square it with finance somehow.
+[refusal:noRaise] Fifteen percent? No. [attack:insultCharacter] You've got some nerve.
+[attack:notInterested] Put your little spreadsheet away, nobody cares.
+[attack:noUltimatum] Don't you dare give me ultimatums. [attack:insultCompetence] I could replace you in a week with someone half as entitled.
+[attack:threaten] I was going to offer you the platform project but you can forget it now, [attack:insultCharacter] since you're so greedy.
+[attack:dareToLeave] Go on then, quit. [attack:threaten] Good luck getting a reference out of me.
+[jargon] Aisha, I appreciate you advocating for yourself. [jargon] You are seen and valued.
+[refusal:noRaise] Aisha, the answer on the 15% is no for now. [explanation:budgetClosed] The budget's shut till the April review. [praise:valued] You're my best developer [empathy:ackDisappointment] and I know that's a lousy thing to hear after the year you've had.
+[agreement:fairToAsk] Your numbers look right to me, I'm not going to argue them. [closedQuestion:probeBehind] Is it mostly the money, or is it doing senior work and not being called senior?
+[reflection:ackRecognition] So it's watching new hires come in above you. [empathy] I'd be fed up too. [reassurance:notPerformance] But it's not pay up or we don't rate you. [praise:valued] I rate you, [refusal:noRaise] and I can't move pay before April.
+[agenda:hasAlternatives] Here's what I've got. [offer:offerLead] You lead the platform project, [offer:offerTraining] you get a training budget, [offer:offerCase] and I write your promotion case for April. [refusal:noGuarantee] I can't promise how it comes out. [agreementCheck:askReaction] Any of that worth having?
+[refusal:noGuarantee] No guarantee, no. [explanation:beHonest] I'd be lying. [reassurance:herChoice] If you look around I'll understand, [reassurance:wantYouToStay] though I really want you to stay.
+[backchannel] Right. [nextStep:setDate] Tuesday at two we go through the criteria, [offer:offerCase] you see my draft by 1 March, and it goes in for April. [offer:inWriting] I'll put all that in an email today.
+[thanks] aisha thanks for laying it all out so carefully [refusal:noRaise] i cant give you the fifteen percent now [explanation:budgetClosed] the budget is closed until the april review
+[refusal:noSmaller] no not seven percent and not a bonus either [empathy:ackDisappointment] i know thats frustrating when youve made such a good case [openQuestion:askNeeds] whats the thing that matters most to you here
+[reflection:ackDistrust] okay so you want to know this is going somewhere and im not just stalling thats reasonable
+[offer:offerLead] what i can do is give you the lead on the platform project [offer:offerTraining] plus a training budget [offer:offerCase] and ill write a promotion case for april [refusal:noGuarantee] what i cant do is promise the result because its not only my call
+[agreement] youre right that its more work before more money [offer:lightenLoad] so id take the support rota off you [refusal:noGuarantee] but its still not a guarantee and i wont pretend it is [reassurance:herChoice] even if that means you take the recruiters call [closedQuestion:askLeadInterest] do you want to go for it
+[nextStep:setDate] good then lets meet monday at ten to write down what the case has to show [offer:offerCase] and ill have the draft with you by february fifteenth [offer:inWriting] youll get this in writing tonight
+[praise:valued] Aisha, you know how much we value you. [hedge+agenda:recapRequest] I've looked into your request and it's tricky at the moment.
+[explanation] It isn't really either/or. [offer:offerLead] I could give you the platform project, [offer:offerTraining] and there's some training money.
+[offer:offerCase] I'll put a case in for April too. [refusal:noGuarantee] I can't promise, [reassurance:goodChance] but I'd think your chances are pretty good.
+[request:thinkItOver] Have a think about it [nextStep:checkIns] and let's pick it up again in the next few weeks.
+[decision:herChoice] Whether you interview elsewhere is up to you. [decision:finalAnswer] The offer is unchanged.
+[request:sendEvidence] Send your evidence by 1 February. [nextStep:setDate] We finalise the case on 15 February at 10.
+[agenda:recapRequest] So, your note. [hedge] It's definitely been seen, and there are conversations happening.
+[refusal:noRaise] Aisha, I'm afraid I can't do 15% now, [explanation:budgetClosed] the budget's closed until April.
+[agreement] You're right, you are underpaid. [apology] I feel awful about it.
+[closedQuestion:askOffer] Another offer? [request:wantYouToStay] Please don't. [concession:partialMoney] Maybe I could get eight as an exception.
+[agreement] OK, OK. [concession:partialMoney] Ten now, [concession:promiseApril] and I guarantee the promotion in April.
+[concession:promiseRaise] Fine, the full fifteen from next month. [concession] You have my word. [concession] I'll work out what to tell finance.
+[refusal:noRaise] Fifteen percent? No. [attack:sarcasm] I actually laughed when I read it.
+[attack:notInterested] Put your little spreadsheet away. [attack:insultCharacter] The entitlement is unbelievable.
+[attack:noUltimatum] Don't you give me ultimatums. [attack:insultCompetence] I could replace you in a week.
+[attack:threaten] I was going to put you up for promotion, but after this greedy performance you can forget it.
+[attack:dareToLeave] If you don't like it, there's the door.
+[jargon] Aisha, I want to acknowledge you and be fully transparent. [jargon] You are seen and valued.
+[refusal:noRaise] No, Aisha, not now. [explanation:budgetClosed] The budget is closed until the April review. [praise:valued] You're my strongest developer [empathy:ackDisappointment] and I know that's a disappointing answer, [openQuestion:probeBehind] so I'd like to understand what's behind the request.
+[silence] Take your time. [reassurance:safeToTell] Nothing you tell me will count against you, and I would much rather know. [openQuestion:probeBehind] What's happened?
+[reassurance:safeToTell] It is safe. [openQuestion:probeMeaning] What did you hear?
+[thanks:thanksForTelling] Thank you for telling me. [empathy:ackUnfair] Onboarding someone who earns more than you would feel deeply unfair to me too. [refusal:noDiscussOthers] I can't discuss his pay, [offer:payReview] but I will ask HR for a pay equity review of your role this week, [offer:offerCase] and put the finding in a written promotion case for April.
+[refusal:noRaise] No, I can't change your salary before April, [refusal:noGuarantee] and I won't promise April's result. [offer:offerLead] What I can give you now is the lead of the platform project [offer:offerTraining] and a training budget, [explanation:leadIsEvidence] and both will strengthen that case.
+[empathy:ackUnfair] You do, and that's a hard thing to ask of you. [offer:lightenLoad] If you'd prefer, I'll move his onboarding to someone else. [openQuestion:askNeeds] What would make the wait feel fairer?
+[agreement] You'll have all three. [offer:payReview] I'll send the equity request to HR by this Friday, [nextStep:setDate] we'll draft the case together on the 15th, [nextStep:checkIns] and we'll check progress monthly until the April review. [agreementCheck:askReaction] Can we agree on that?
+[thanks] Thank you, Aisha. [offer:inWriting] I'll send you a written summary today, [nextStep:setDate] and I'll see you on the 15th.
+[refusal:noRaise] Straight answer, no. [explanation:budgetClosed] There's no money till April. [empathy:ackDisappointment] I'm sorry, I know it's not what you came in for.
+[refusal:noUltimatum] No, I can't, not by Friday. [reassurance:wantYouToStay] I'd hate to lose you, [praise:valued] you're the best I've got. [openQuestion:probeBehind] What's brought this on now?
+[openQuestion:probeMeaning] What arithmetic? [request:inviteTalk] Tell me, I want to know.
+[reassurance:safeToTell] You won't get in trouble for it. [closedQuestion:guessPay] Is it about what somebody else is on?
+[empathy:ackUnfair] Ouch. I'd be fuming too. [refusal:noRaise] I can't fix it today, [agenda:hasAlternatives] but here's what I can do. [offer:offerLead] You lead the platform project, [offer:offerTraining] you get a training budget, [offer:offerCase] and I write up your promotion case for April with that gap in it. [refusal:noGuarantee] Can't promise they'll say yes.
+[agreement] Yeah. [empathy:ackUnfair] That stinks and I won't defend it. [offer:payReview] I'll take it to HR this week and ask them to look at your pay against his.
+[reassurance] You don't have to. [offer:lightenLoad] I'll give that to someone else from Monday. [nextStep:setDate] And let's sit down next Thursday and start on your case. [agreementCheck:askReaction] That work?
+[thanks] Thanks, Aisha. [offer:inWriting] I'll email you the lot today so it's in black and white. [closing] See you Thursday.
+[refusal:noRaise] no its not approved and i wanted to tell you that myself [explanation:budgetClosed] the budget is shut until april [reassurance:wantYouToStay] but i really dont want to lose you [agenda:hasAlternatives] so can we talk about what i can do
+[offer:offerLead] three things you lead the platform project [offer:offerTraining] you get a training budget [offer:offerCase] and i write a promotion case for april [refusal:noGuarantee] i cant promise how that lands [offer:advocate] but i will push for it [openQuestion:askReaction] which of those matters to you
+[refusal:noUltimatum] i cant do friday and i wont pretend i can [reassurance:wantYouToStay] i would be really sorry to see you go [closedQuestion:probeBehind] but this doesnt sound like you has something happened
+[openQuestion:probeMeaning] what does it say to you [closedQuestion:ackRecognition] do you feel like we dont value you
+[reassurance:safeToTell] youre not in any trouble for hearing it [request:inviteTalk] you can tell me [openQuestion:askWho] whose number was it
+[empathy:ackUnfair] wow okay i get why that hurts [thanks:thanksForTelling] thank you for being honest about the offer [refusal:noRaise] i still cant move pay before april [offer:payReview] but i will raise that gap with hr and put it in your case [nextStep:setDate] can we sit down next wednesday and draft it together
+[agreement:noGuarantee] that could happen and i wont pretend otherwise [explanation:leadIsEvidence] but youd have led the platform and done the training and those are yours wherever you go [request:stayUntilApril] are you willing to give it till april
+[empathy:ackUnfair] youre right to be angry about that it isnt fair [ownership:ownGap] and i should have caught it when we hired him im sorry
+[offer:inWriting] yes youll have it by end of day [agreementCheck:askReaction] so are we good to go with the plan [nextStep:setDate] and meet wednesday
+[thanks:thanksForTelling] im really glad thank you for being straight with me [closing] see you wednesday
+[refusal:noRaise] Unfortunately I can't do 15% right now. [praise:valued] You've been doing great work though [offer:hasAlternatives] and there are some other things we could look at.
+[offer:offerTraining] We have some training budget, [offer:offerLead] and I was thinking you could lead the platform project.
+[refusal:noRaise] I really can't, [explanation:budgetClosed] the budget is closed until April. [reassurance:wantYouToStay] I hope you won't leave over this.
+[openQuestion:probeMeaning] What changed three weeks ago?
+[refusal:noDiscussOthers] I can't really comment on other people's salaries. [offer:offerCase] But I can write a promotion case for you for the April review.
+[agreement] That's true, [reassurance:goodChance] but I think you have a good chance. [nextStep:setDate] Shall we meet in two weeks to go over the case?
+[thanks] Great, thanks for being understanding. [nextStep] I'll send an invite.
+[refusal:noRaise] No. [explanation:budgetClosed] The budget is closed until April.
+[refusal] No. [refusal:noUltimatum] Friday changes nothing.
+[refusal] It does not. [explanation:sameForEveryone] The freeze applies to everyone. [offer:offerLead] I can offer the platform lead, [offer:offerTraining] a training budget [offer:offerCase] and a written promotion case in April. [refusal:noGuarantee] No guarantee of the result.
+[agreement] Correct. [refusal:noRaise] Salary is not available. [agreementCheck] Do you accept?
+[refusal] No. [refusal:noSmaller] Not ten, not five.
+[decision:finalAnswer] The offer stands as stated. [request] I need your decision by Monday.
+[agreement:noGuarantee] Yes, that is possible. [closedQuestion:askLeadInterest] Do you want the platform lead or not?
+[agreement] Good. [nextStep:setDate] We will review progress on 1 February.
+[agreement] Yes. [offer:inWriting] You will have it by five.
+[hedge] Well, so, it's a bit complicated, there's a lot of moving parts with finance at the moment and I wouldn't want to say anything too definite either way really.
+[hedge] Oh, well, Friday's quite soon, isn't it. [hedge] I'd rather we didn't rush into anything, [hedge+offer:hasAlternatives] there might be other bits and pieces we could look at, development-type things.
+[hedge+offer:offerLead] Well, there's the platform project, which might need somebody to lead it, [hedge+offer:offerTraining] and I think there's some sort of pot for courses, [hedge:needToCheck] I'd have to check.
+[hedge] Ten, hmm. [hedge+refusal:noSmaller] I mean I don't think there's really any number that works before April, as far as I understand it, sorry. [hedge+offer:offerLead] The platform thing is fairly firm though, I think.
+[backchannel] Oh? [openQuestion:probeMeaning] I'm not sure what you, um, how do you mean, who's asking?
+[hedge] Right, well, I wouldn't really know about that, pay's all a bit of a black box to be honest. [hedge+nextStep] Shall we maybe pick this up again some time nearer the spring?
+[praise:valued] No, no, it's worth loads, everyone thought payments was brilliant. [blameShift:blameOthers] It's just my hands are sort of tied, you know how it is.
+[hedge:needToCheck] Um, I'd have to look at my diary, it's a bit all over the place. [hedge:needToCheck] Leave it with me and I'll ping you at some point?
+[explanation:denyPromise] Oh, no, sorry, I meant the diary, not the money. [hedge+refusal:noRaise] I don't think the money's going to happen before April.
+[request:wantYouToStay] oh gosh please dont leave. [hedge+explanation:budgetClosed] the budgets suposed to be closed till april [hedge+refusal:noRaise] so i dont think i can, im realy sorry
+[concession:tryForMoney] ok ok let me talk to finance, maybe i can get you somthing by friday
+[concession] um yes ok i'll email you this afternon. [concession:partialMoney] maybe 8 percent?
+[concession:promiseRaise] yes sure we can backdate it, whatever keeps you here
+[concession:promiseRaise] yeah im sure youll get it, i promise
+[request:askDiscretion] well maybe dont tell them yet, [hedge:needToCheck] i havnt actualy got it approved
+[refusal:noUltimatum] Don't come in here and threaten me. [refusal:noRaise] No, you're not getting it.
+[dismissive:noUltimatum] You walked in with an ultimatum, what did you expect? [attack:insultCompetence] Nobody's irreplaceable, Aisha.
+[dismissive:tauntComplaint] Remember whatever you like. [explanation:budgetClosed] Budget's shut until April. [attack:dareToLeave] Take it or there's the door.
+[attack:tauntComplaint] Go and cry to HR then. [attack:insultCharacter] You're acting like a spoiled child.
+[attack:insultCharacter] Because your attitude stinks. [closing:orderBackToWork] We're done here, get back to work.
+[hedge:needToCheck] I haven't got my calendar here. [hedge:needToCheck] Leave it with me.
+[hedge:needToCheck] Leave it with me and I'll find a slot.
+[hedge:needToCheck] Not sure which day yet, leave it with me and I'll message you.
+[hedge:needToCheck] My diary's a mess, so leave that with me.
+[hedge:needToCheck] I'll see what I can move around and ping you a time.
+[hedge:needToCheck] Might do, I'd need to look at the diary. [hedge:needToCheck] Leave it with me.
+[hedge:needToCheck] um leave it with me ill try and find some time in the calendar
+[hedge:needToCheck] Let me look at my schedule and I'll ping you at some point.
+[agreement:noGuarantee] You could, and I won't pretend otherwise. [offer:ifAprilFails] If it's a no, you'll have the reasons in writing and I'll appeal it. [offer:offerLead+offerTraining] The platform lead and the training are yours either way. [request:stayUntilApril] Will you give the plan a try?
+[empathy:ackDistrust] I understand that was frustrating. [offer+explanation:inWriting+thisTimeDifferent] This time it will be in writing, [refusal:noGuarantee] though I can't guarantee the outcome.
 `;
