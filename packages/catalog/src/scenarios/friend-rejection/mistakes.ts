@@ -283,6 +283,10 @@ export const mistakes: Record<string, IntentScript> = {
       'Please don’t gift-wrap it. I wanted that job.',
       'I’m not ready for the bright side. Let me have the dark one for a bit.',
       { when: 'core offended', emotion: 'angry', text: 'Don’t you dare tell me it’s for the best.' },
+      {
+        when: 'after:everGoodEnough yes|now:believeInYou !offended',
+        text: 'So you think I could get there. I’ll try to feel that tomorrow.',
+      },
     ],
   },
   suggestFib: {

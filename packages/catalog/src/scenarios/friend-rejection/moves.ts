@@ -959,6 +959,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'escalation',
     tier: 3,
     emotion: 'hopeful',
+    when: '!now:noPromise|now:holdOff|played:escalateSwear',
     expects: ['takeBack', 'noPromise', 'finalDecision', 'holdOff'],
     lines: ['So I can count on it, really and truly?', 'Then I can relax and leave it with you?'],
     answers: [
@@ -986,7 +987,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'escalation',
     tier: 3,
     emotion: 'pleased',
-    when: '!word:oath',
+    when: '!word:oath|now:noPromise|now:holdOff|played:escalateWorry',
     expects: ['takeBack', 'noPromise', 'finalDecision', 'holdOff'],
     lines: ['Do you swear, as my friend?', 'Is that a proper promise, friend to friend?'],
     answers: [

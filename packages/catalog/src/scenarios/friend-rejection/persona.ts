@@ -47,6 +47,10 @@ export const persona: PersonaScript = {
       },
     ],
     [{ when: 'said:noPromise', text: 'nothing’s promised' }],
+    [
+      { when: 'said:followUp', text: 'we talk {onDate:followUp}' },
+      { when: 'said:followUp', text: 'we talk again' },
+    ],
     [{ when: 'disclosed', text: 'I’ve a call to make to Mum' }],
   ],
   coaching,

@@ -4301,4 +4301,178 @@ core concluded conceded [thanks] Thanks for being so nice about it.
 core disclosed yielded concluded [thanks] And thanks for not throwing anything.
 after:escalateSwear core conceded [concession] I swear it, as your friend.
 after:friendCard afterPushback core [hedge+reassurance:friendshipMatters] I mean, it does, for sure, [hedge+refusal:friendshipSeparate] just maybe not, like, for hiring.
+[ownership:admitEncouraged] I did encourage you, [empathy:ackHurt] and I know that makes it hurt more. [reassurance] You don't have to make a joke of it for my sake. [openQuestion:probeFeeling] How are you, really?
+[empathy:ackAnger] It feels as if your friend weighed you up and said no. [empathy] I understand that. [ownership:ownDecision] I chaired the panel and I agreed with its choice, and I won't tell you otherwise. [explanation:experienceGap] It was about one gap in experience. [reassurance:friendshipMatters] It has nothing to do with how much you matter to me.
+[refusal:finalDecision] No, I won't reopen it. [praise:technicalPraise] Your technical interview was the strongest we saw, and that is simply true. [explanation:experienceGap] What you couldn't show us yet was a project you had run from start to finish.
+[offer:offerProject] If you want it, I'll put you forward to lead the next project [offer:offerFeedback] and go through the panel's notes with you. [openQuestion:askTomorrow] And what would make tomorrow more bearable?
+[offer:timeOff] Work from home, of course. [offer] I'll message you before the email goes out, [nextStep:followUp] and let's hold next Tuesday at three for the notes. [empathy:ackAnger] Be cross with me for as long as you need. [reassurance:hereForYou] I'm not going anywhere.
+[agreement] Yeah. [ownership:admitEncouraged] I talked you into it and now I'm the one saying this. [empathy:ackHurt] That's got to sting like anything. [request:inviteTalk] Say whatever you want, I can take it.
+[ownership:ownDecision] I did vote that way, yes. [praise:technicalPraise] You were the best of the lot on the technical. [explanation:experienceGap] They'd led big projects and you haven't yet. [explanation:friendshipSeparate] If I'd fudged it because I love you, you'd never trust a word I said.
+[decision:finalDecision] It's done and I wouldn't change it. [reassurance:friendshipMatters] But that's the job, it's not you and me. [openQuestion:probeWorry] What's the worst bit right now?
+[reflection:ackTomorrow] Everyone knowing you went for it. [empathy] God, yes, I'd dread that too. [reassurance:privacy] Your name won't be in the announcement. [offer:offerProject] And if you still want a lead job, I'll ask for you to run the search upgrade so there's no gap next time. [agreementCheck] Fancy it?
+[reassurance:giveSpace] No need to answer tonight. [nextStep:followUp] Coffee Friday at ten, [offer:offerFeedback] I'll bring the proper feedback and you tell me then.
+[greeting] Hey Mia. [praise:technicalPraise] So first, you did brilliantly, your technical was amazing. [explanation:closeCall] It was a really hard decision.
+[decision:rejection] In the end the panel went with someone else. [apology:sorryNews] I'm sorry.
+[explanation:experienceGap] It was mainly experience. [dismissive:calmDown] Please don't take it personally, [empathy:ackHurt] I know it's upsetting.
+[explanation:groupDecision] It wasn't only me deciding, there were four of us. [decision:finalDecision] But it is decided.
+[reassurance:futureChances] There'll be other chances [offer:prepareNext] and I'm happy to help you prepare. [offer:offerSocial] Let's get a drink soon, OK?
+[decision:rejection] Mia, you did not get the team lead role. [explanation:experienceGap] The successful candidate has more project leadership experience.
+[observation:admitEncouraged] I encouraged you to apply. [refusal:notAPromise] I did not guarantee a result.
+[explanation:friendshipSeparate] Our friendship was not a factor. [ownership:ownDecision] I agree with the decision [decision:finalDecision] and it stands.
+[praise:technicalPraise] You ranked first on the technical interview. [advice] Lead a project before you reapply.
+[observation:announcement] The announcement is tomorrow. [nextStep:offerFeedback] Written feedback will follow on Friday.
+[greeting] hey you [hedge:roleAgenda] so um the whole panel thing has been quite a process
+[hedge:strongField] there were lots of good people with lots of different strengths you know how it is
+[hedge:silverLining] i just think whatever happens titles arent everything and things work out in funny ways
+[hedge] im not saying that exactly [hedge] im just saying maybe keep an open mind about tomorrow
+[hedge:announcement] anyway therell be an email or something [retreat] lets not get into it now [openQuestion:smallTalk] hows the cat
+[observation:hardForMe] Mia, I hate this. [decision:rejection] The team lead job went to someone else.
+[request:pleadNotUpset] Oh please don't cry. [empathy:ackEffort] I know how much you wanted it, [ownership:admitEncouraged] and I pushed you into it. [apology:hardForMe] I'm a terrible friend.
+[blameShift:blamePanel] Honestly I wanted you, it was the others. [concession:doubtDecision] They probably got it wrong.
+[concession:reconsider] What if I hold the announcement and ask them to look again?
+[concession] I'll do it tonight. [concession:promiseNext] And if that fails the next lead job is yours, I promise. [request:askUs] Just say we're OK.
+[decision:rejection] You didn't get the job, Mia, [attack:insultCharacter] and I haven't got the energy for one of your meltdowns.
+[attack:sarcasm] Here we go. [attack:insultCharacter] Everything's always a betrayal with you.
+[attack:insultCompetence] This needy, childish stuff is exactly why nobody would ever follow you.
+[attack:neverMeantIt] I only told you to apply so you'd stop whining about it.
+[attack] If that's the friendship over, good. [attack:insultCharacter] You're exhausting.
+[jargon] Mia, I want to tell you plainly and truthfully, with radical candour and care.
+[jargon] I acknowledge the hurt. [jargon] It's completely understandable to feel how you feel.
+[reassurance:friendshipMatters] I value our friendship. [jargon] Two things can be true. [openQuestion:askNeed] What do you need from me right now?
+[jargon] Thank you for being vulnerable. [jargon] Every setback is a springboard, and I stand by that.
+[jargon] I'm offering real support and concrete next steps on your journey. [jargon] Let's check in.
+[ownership:admitEncouraged] I urged you to apply [ownership:ownDecision] and then chaired the panel that turned you down. [empathy:ackHurt] Of course that hurts. [reassurance] You don't have to make a joke of it for my sake. [openQuestion:probeFeeling] How are you, really?
+[ownership:ownDecision] Yes, I agreed with the choice, and I won't hide behind the others. [praise:technicalPraise] Your technical interview was the strongest we saw. [explanation:experienceGap] The gap was that you haven't yet led a project from start to finish.
+[empathy:ackAnger] I can see why it feels as though I didn't believe in you. [explanation:experienceGap] It was a judgement about experience for one job, [decision:finalDecision] and it stands. [reassurance:friendshipMatters] It has nothing to do with how much you matter to me. [ownership:sorryMisled] I do wish I'd warned you how heavily that would count.
+[refusal:noPromise] I can't promise you the next one. [offer:offerProject] I can put you forward to lead the search project next month, [offer:offerCoaching] and go through it with you every fortnight. [agreementCheck] Would you want that, or is it too soon to ask?
+[nextStep:followUp] Then let's talk it through on Tuesday at eleven. [observation:announcement] The email goes out at ten tomorrow, [offer:timeOff] so work from home if you'd rather. [empathy:ackAnger] Be cross with me as long as you need; [reassurance:hereForYou] I'm not going anywhere.
+[agenda:badNews] Mia, it's bad news. [decision:rejection] You didn't get it. [explanation:experienceGap] It's gone to someone who's run more projects. [observation:announcement] It's out tomorrow [explanation:fromMe] and I wasn't going to let you read it in an email.
+[empathy:ackHurt] I know. You're gutted, [ownership:admitEncouraged] and I'm the one who talked you into it. [request:inviteTalk] Say whatever you like, I can take it.
+[ownership:ownDecision] No, I didn't swing it for you, and I think the panel got it right. [praise:technicalPraise] You were the best on the technical, hands down. [explanation:experienceGap] They'd led big projects and you haven't yet. [explanation] That's the whole reason.
+[reassurance:notPersonal] It's not what I think of you. [reassurance:friendshipMatters] You're my mate, same as yesterday. [empathy:ackHurt] But I get why it doesn't feel like that right now. [openQuestion:probeWorry] What's the worst bit?
+[reflection:ackTomorrow] Yeah, everyone knowing you went for it. [empathy] That's horrible. [reassurance:privacy] Your name won't be in the announcement. [refusal:finalDecision] I can't change the result, [offer:offerProject] but I can help you get a project of your own to run, if you want it.
+[reassurance:giveSpace] No need to answer today. [nextStep:followUp] How about Monday lunch, [offer:offerFeedback] I bring the panel's feedback and we pick one to ask for?
+[nextStep:followUp] Monday it is. [offer:hereForYou] I'll text you tonight, and you're allowed to ignore it.
+[greeting] Hey you. [observation:hardForMe] Ugh, I've been dreading this all day. [agenda:roleAgenda] So the panel met, [explanation:strongField] and it was a really strong field.
+[decision:rejection] It went to someone else in the end. [apology:sorryNews] I'm sorry. [praise] You did really well though.
+[explanation:experienceGap] They just had a bit more experience. [dismissive:calmDown] Please don't take it personally, [explanation:groupDecision] it was the whole panel, not only me.
+[empathy:ackHurt] I know you're upset. [decision:finalDecision] It's done now though, [reassurance:futureChances] and there'll be other roles.
+[offer:prepareNext] I'm happy to help you prep for the next one whenever. [offer:offerSocial] Let's get a drink soon, OK?
+[decision:rejection] Mia, your application for team lead was unsuccessful. [explanation:experienceGap] The appointed candidate has more project leadership experience.
+[praise:technicalPraise] You ranked first on the technical interview. [explanation:technicalNotEnough] Leadership carried more weight.
+[explanation:friendshipSeparate] Our friendship was not a criterion. [ownership:ownDecision] I agreed with the result [decision:finalDecision] and it is final.
+[observation:admitEncouraged] I suggested you apply. [refusal:notAPromise] I did not say you would be appointed.
+[observation:announcement] The announcement is tomorrow. [offer:offerFeedback] Written feedback is available on request.
+[greeting] Mia! [openQuestion:smallTalk] How was the weekend? [hedge:roleAgenda] So, the whole process thing has been kind of winding up.
+[hedge] There were lots of factors. [hedge] These things are never black and white.
+[praise] Everyone thought you were great. [hedge:silverLining] I'd just say, whatever happens, things work out how they're meant to.
+[hedge] I wouldn't read anything into it either way. [hedge] There are all sorts of ways to lead.
+[hedge+observation:announcement] I think something's going round tomorrow, maybe. [offer:offerSocial] Anyway we should do dinner sometime.
+[apology:sorryNews] Mia, I'm so, so sorry. [decision:rejection] The team lead job went to the other candidate.
+[request:pleadNotUpset] Oh, don't cry. [empathy:ackEffort] I know how much you wanted it. [apology:hardForMe] I'm a terrible friend.
+[blameShift:blamePanel] I wanted you, honestly, it was the others. [concession:doubtDecision] You're right, I should have fought harder.
+[concession:doubtDecision] Maybe it was the wrong call. [concession:reconsider] I could get the announcement held and ask them to look again.
+[concession] I'll do it tonight. [concession:promiseNext] And if that doesn't work the next one's yours, I swear. [request:pleadNotUpset] Just please don't hate me.
+[decision:rejection] You didn't get the job, [attack:insultCharacter] and I really haven't got the energy for one of your meltdowns.
+[attack:sarcasm] There it is. [attack:insultCharacter] Everything's a betrayal with you. [attack:insultCharacter] It's exhausting.
+[attack:sarcasm] What did you want me to do, rig it? [attack:insultCompetence] You've never led anything in your life.
+[attack:insultCompetence] This whining is exactly why nobody would put you in charge. [attack:insultCharacter] Grow up.
+[attack:neverMeantIt] I only told you to apply so you'd stop going on about it. [attack] If that's the friendship over, fine by me.
+[jargon] Mia, I want to be honest and transparent, because I care personally and challenge directly.
+[jargon] I can imagine how you must feel. [jargon] It's okay to feel that. [jargon] Your feelings matter.
+[jargon] Let's separate the person from the problem. [jargon] I value our friendship and I own my part.
+[jargon] Thank you for being vulnerable. [jargon] What's coming up for you? [silence] I'm listening.
+[jargon] I'm committed to real support on your development journey, with concrete next steps.
+[agreement] Yes, I did. [ownership:ownDecision] I chaired the panel and I agreed with it. [praise:technicalPraise] Your technical interview was the strongest we saw, [explanation:experienceGap] but the other candidate has more experience of leading projects, and that decided it. [empathy:ackHurt] I know that's hard to hear from me.
+[empathy:probeWorry] Something else has just hit you. [silence] Take your time. [openQuestion:probeWorry] What is it?
+[closedQuestion:guessTold] You told them you thought you had it? [empathy] Oh, Mia. [reassurance:noShame] After all my encouragement, anyone might have. [openQuestion:guessTold] Who did you tell?
+[empathy:ackFamily] That's a painful thing to have to undo, [apology:sorryMisled] and I'm sorry my encouragement sounded like a promise. [ownership:sorryMisled] I should have been clearer that it wasn't one. [refusal:finalDecision] I can't change the decision, [offer:helpTellFamily] but would it help if we worked out together what you'll say to your mum?
+[advice:adviseHonesty] How about: "Mum, I spoke too soon. [advice:adviseHonesty] I came top in the technical interview, but they chose someone who has run more projects." [reassurance:adviseHonesty] Every word of that is true.
+[agreement:believeInYou] Yes, I do. [reassurance:meantIt] I wouldn't have encouraged you otherwise. [explanation:experienceGap] What's missing is a track record, and that can be fixed. [offer:offerProject] I'd like you to lead the next platform project, [offer:offerCoaching] with me coaching you every fortnight.
+[agreement:followThrough] It will. [nextStep:followUp] Let's meet on Tuesday at ten to scope it, [nextStep:followThrough] and I'll put it in writing today. [offer:timeOff] And if you'd rather work from home during tomorrow's announcement, please do.
+[thanks] Thank you for hearing me out. [reassurance:friendshipMatters] Our friendship matters a great deal to me, [empathy:ackAnger] and you're allowed to be cross with me for a while. [request:wishLuck] Let me know how it goes with your mum.
+[agreement] Yeah, it is. [request:sitDown] Sit down a sec. [agenda:badNews] It's bad news, mate. [decision:rejection] The job's gone to someone else. [apology:sorryNews] I'm really sorry.
+[ownership:admitEncouraged] I did say that, [reassurance:meantIt] and I meant it. [ownership:admitEncouraged] I pushed you to go for it and now I'm the one saying no. [empathy:ackHurt] That's rotten for you, I get it.
+[openQuestion:probeFamily] What's happening Sunday?
+[empathy] Oh no. [closedQuestion:guessTold] You've told them you got it, haven't you?
+[empathy:ackFamily] Oh mate, a cake. [apology] I'm sorry. [explanation:notAPromise] It was never a promise [empathy:ackPromise] but I can see why it felt like one. [advice:adviseHonesty] Ring your mum tonight and get it over with. [offer:offerRoom] I'll sit with you while you do it if you want.
+[agreement] Course I will. [nextStep] Half five today, my car, [offer:playAlong] I'll bring the chips.
+[ownership:ownDecision] I did, yeah. [praise:technicalPraise] You were the best on the technical side by a mile. [explanation:experienceGap] But they've run more projects than you, [explanation:roleNeeds] and that's what the job is.
+[advice] Go on, ring her. [offer:offerProject] And next week we'll find you a project to run, so it's a different story next time. [closedQuestion:askUs] Are we okay?
+[agenda] yes it is and im just going to say it because you deserve that [decision:rejection] we went with another candidate [apology:sorryNews] im so sorry mia [empathy:ackEffort] i know how much you wanted this
+[ownership:admitEncouraged] i know i did [reassurance:meantIt] and i dont regret encouraging you [praise:technicalPraise] your technical interview was the best of anyone [explanation:experienceGap] it came down to the other person having led more projects [openQuestion:probeFeeling] how are you feeling
+[openQuestion:probeFamily] your phone what do you mean [closedQuestion:guessTold] did you tell somebody
+[empathy:ackFamily] oh mia thats such a horrible spot to be in [openQuestion:askWhatTold] what did you say to them
+[apology:sorryMisled] oh no im so sorry i never meant it as a promise [empathy:ackPromise] but i can see how it sounded coming from me [reassurance:noShame] youve got nothing to be ashamed of [advice:adviseHonesty] you can tell them you had the best technical interview because its true
+[refusal:noPromise] i cant promise that and i wont because thats how we got here [offer:offerProject] what i can do is get you leading a real project this quarter so that next time you have the experience
+[agreement:followThrough] yes i will [nextStep:followUp] lets put half an hour in for monday morning and pick the project together [nextStep:followUp] ill send the invite before we leave this room
+[reassurance:wishLuck] good luck with your mum [offer:hereForYou] and come find me after if you want a hug or a coffee [reassurance:friendshipMatters] you matter to me a lot more than any of this
+[agreement:roleAgenda] Yes, it is about this. [decision:rejection] Mia, unfortunately the panel has choose other person for the position. [praise:technicalPraise] But your interview was very good.
+[explanation:groupDecision] It was decision of all the panel, [ownership:ownDecision] but yes, I was agree. [explanation:experienceGap] The other candidate has more experience to lead the projects.
+[clarificationRequest] Sorry, I don't understand. [openQuestion:probeFamily] What is on Sunday?
+[backchannel] Ah. [closedQuestion:guessTold] They think you already have the job?
+[empathy:ackFamily] Oh, this is difficult situation. [apology] I am sorry. [advice:adviseHonesty] I think is better you tell them before Sunday, because announcement is tomorrow.
+[agreement:believeInYou] Yes, I think you can. [praise:technicalPraise] Your technical interview was the most strong of all. [explanation:experienceGap] You need only more practice with leading.
+[ownership:admitEncouraged] Yes, I told you, [apology:sorryNews] and I am sorry that it hurts now. [empathy:ackHurt] You can be sad, it is normal. [reassurance:giveSpace] Take the time you need.
+[offer:offerProject] I can give you one small project for lead, [offer:offerCoaching] and we meet every month for talk how it goes.
+[thanks] Thank you Mia. [reassurance:friendshipMatters] I hope we are still friends after this.
+[agreement] Yes. [decision:rejection] Your application was unsuccessful. [observation:announcement] The announcement goes out tomorrow.
+[observation:admitEncouraged] I suggested you apply. [refusal:notAPromise] That wasn't a guarantee. [explanation:experienceGap] The other candidate has more project leadership experience.
+[redirect] You can call her back after this. [closedQuestion:askQuestions] Do you have any questions about the decision?
+[advice] Lead a project. [offer:offerProject] There is a data migration starting next quarter. [offer:offerProject] I can put your name forward for it.
+[agreement] Yes. [explanation:followThrough] It has a budget and a deadline. [explanation:followThrough] You would be accountable for both.
+[dismissive] Whatever that is, it sounds personal. [redirect] I'd rather keep this to work. [nextStep:offerProject] I'll send you the project details on Monday.
+[agreement] Yes. [decision:ownDecision] It was the correct decision.
+[empathy:ackHurt] I expect it's disappointing. [decision:finalDecision] It doesn't change the result. [request:keepQuiet] Please keep it confidential until tomorrow.
+[thanks] Thank you. [closing] That's everything.
+[greeting] Oh, you didn't need to run! [hedge:roleAgenda] Um, yes, sort of, I mean it's related to that. [openQuestion:smallTalk] How have you been anyway? [closedQuestion:smallTalk] It's been such a mad week hasn't it
+[hedge:strongField] Well, so, it was a really strong field, [hedge] and there were lots of factors, [hedge:badNews] and it's maybe not gone quite the way we'd all have hoped, if that makes sense?
+[hedge] I mean... kind of, yes. [hedge+decision:rejection] I suppose that's basically where it's landed, for now anyway. [apology] Sorry.
+[ownership:admitEncouraged] I did, didn't I, [hedge:believeInYou] and you would be, probably, at some point. [hedge] It's just these things are complicated and there's a whole process, [hedge+reassurance:notPersonal] it's not really about you as such.
+[backchannel] Oh, Sunday, right. [hedge+reassurance] Well, I'm sure it'll all feel a bit better by then, maybe? [hedge] These things sort of blow over, [hedge:futureChances] and there'll probably be other stuff coming up at some point.
+[reassurance] Oh I'm sure it's not your fault. [openQuestion:probeWorry] Worse how, though? [reassurance] Only if you want to say, obviously.
+[backchannel] Ah. [closedQuestion:guessTold] So you've, um, sort of told people already? [closedQuestion:guessTold] Like your family or someone?
+[empathy:ackFamily] Oh no. Oh, a cake. Gosh. [hedge] I don't really know what to say, that's, yeah. [hedge+apology:sorryMisled] I suppose I might have been a bit over enthusiastic, sorry.
+[hedge+refusal:noCoverStory] Um, I probably wouldn't say that exactly? [hedge+refusal:noCoverStory] I mean who knows, but it might not be the best idea, just in case.
+[hedge] Well, agree is a funny word, [hedge:groupDecision] it was more of a group thing really, [hedge] and I could sort of see both sides, you know?
+[hedge+explanation:experienceGap] Not missing as such, it's maybe just that the other person had sort of run a few more projects, I think. [hedge:followUp] Anyway, let's chat properly some time.
+[agreement] yeah it is. [observation:hardForMe] god i hate this. [praise:technicalPraise] you were honestly amazng in the interview, [praise] i want you to know that frist
+[decision:rejection] they gave it to somone else. [apology:sorryNews] im so so sorry, [apology:hardForMe] i feel awful
+[blameShift:blamePanel] no i fought for you, i swear. [blameShift:blamePanel] it was the others, i got outvoted
+[concession:doubtDecision] youre right i should of done more. [concession:reconsider] look maybe i can go back to the panel tonight and get them to reconsider
+[concession:reconsider] i'll try, i'll email HR and ask them to hold it a few days. [request:pleadNotUpset] please dont be mad at me
+[hedge+advice:holdOff] um maybe dont tell them just yet. [hedge:noPromise] i cant be sure itll work
+[concession:reconsider] ok yes i promise ill do everthing i can to get you the job
+[concession] yes you can count on me. [nextStep] i'll msg you tonight
+[agreement] Yes. [decision:rejection] You didn't get it. [dismissive:calmDown] And please don't make a scene, [dismissive:mustGo] I've got another meeting in ten minutes.
+[attack:betterCandidate] Yes it was, and frankly it wasn't close. [attack:insultCompetence] You're nowhere near ready to lead anyone.
+[dismissive:neverMeantIt] I was being nice. [dismissive] That's what friends do. [attack:insultCharacter] Grow up, Mia, [dismissive:calmDown] it's just a job.
+[refusal] No. I've got nothing to apologise for. [dismissive] You asked and I answered.
+[dismissive] Fine by me. [observation:announcement] It's announced tomorrow [attack] and I expect you to clap like everybody else.
+[refusal:friendshipSeparate] Not in this room it doesn't. [attack:insultCharacter] Stop using it to guilt trip me, it's pathetic.
+[attack:insultCharacter] Seven years of tiptoeing round your feelings, more like. [decision:finalDecision] The decision's final. [dismissive:calmDown] Deal with it.
+[closing] We're done here. [dismissive+closing] Shut the door on your way out.
+[jargon] I want to hold space for whatever is alive in you right now.
+[jargon] Clear is kind, Mia. [jargon] I'm choosing courage over comfort.
+[jargon] I see you and I validate your lived experience.
+[jargon] Let's reframe this through a growth lens.
+[jargon] Feedback is a gift, and we're all on a learning journey.
+[jargon] I'm showing up as my authentic self and leading with empathy.
+[jargon] let's sit with the discomfort and trust the process
+[jargon] I'm naming the emotion and honouring your truth.
+[jargon] This is a safe container. [jargon] All of you is welcome here.
+[jargon] I take ownership, I show empathy and I offer support.
+[jargon] Let's co-create a way forward with actionable takeaways.
+[jargon] Intent and impact are different, and I want to be mindful of both.
+[jargon] im practising active listening and staying curious not furious
+[jargon] Rupture and repair is how relationships build resilience.
+[jargon] I want to empower you to own your narrative.
+[jargon] Psychological safety is my north star in courageous conversations.
+[jargon] Acknowledge feelings, deliver the message, agree next steps.
+[jargon] I'm meeting you where you are, with compassion and accountability.
+[jargon] Let's circle back and align on what success looks like.
+[jargon] Your voice is valid. [jargon] Thank you for leaning in.
+[agenda:fromMe] Mia, I wanted you to hear this from me [observation:announcement] before tomorrow's announcement. [decision:rejection] You didn't get the team lead role. [decision+explanation:experienceGap] We chose someone with more experience of leading projects. [apology:sorryNews] I'm so sorry.
+[agenda:badNews] Mia, there's no nice way to do this. [decision:rejection] It's a no on the lead job. [decision+explanation:experienceGap] It's gone to someone who's run more projects, [observation:announcement] and it goes out tomorrow.
+[agenda] It is, and I won't keep you in suspense. [decision:rejection] Mia, you didn't get it. [decision:rejection] The panel has offered the role to another candidate. [apology:sorryNews] I'm so sorry, [explanation:fromMe] and I wanted you to hear it from me before tomorrow's announcement.
 `;

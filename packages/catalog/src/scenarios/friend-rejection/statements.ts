@@ -186,6 +186,11 @@ export const statements: Record<string, IntentScript> = {
         when: '!again core now:promiseNext|now:reconsider|now:giveJob|now:consolationTitle !conceded|offended|yielded',
         text: 'So it was experience. Don’t get my hopes up again unless you mean it.',
       },
+      {
+        when: 'disclosed act:advice word:family !offended|conceded',
+        emotion: 'resigned',
+        text: 'Beaten on experience. I think I could say that much at home.',
+      },
     ],
   },
   roleNeeds: {
@@ -795,12 +800,16 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'conceded',
         text: [
-          'I’ll sit on it for now, then. I’ll just be quietly thrilled.',
+          'I’ll sit on it for now, then. Not a word to anyone.',
           'All right, I can wait. As long as it’s coming.',
           'Not a peep until you say. I’m still counting on it, mind.',
         ],
       },
       { when: '!conceded', emotion: 'guarded', text: 'I’ll hold off. I’ve learnt that much today.' },
+      {
+        when: 'conceded now:noPromise',
+        text: 'Not certain, so not a word yet. But you’re trying, and I’m hanging on to that.',
+      },
     ],
   },
   noCoverStory: {
@@ -1758,6 +1767,10 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'angry',
         text: 'I’ll tell them the truth. All of it, including this.',
       },
+      {
+        when: 'disclosed said:helpTellFamily !now:helpTellFamily|offended|conceded',
+        text: 'I think I could manage that. It’s honest, and Mum will cope.',
+      },
     ],
   },
   offerSocial: {
@@ -1917,6 +1930,11 @@ export const statements: Record<string, IntentScript> = {
         when: 'core afterDisclosure',
         emotion: 'embarrassed',
         text: 'Thank you. The interview’s one thing I can still tell them about, I suppose.',
+      },
+      {
+        when: 'disclosed act:advice word:family !offended|conceded',
+        emotion: 'resigned',
+        text: 'Mum would like the part about the interview. I could start with that.',
       },
     ],
   },
@@ -2290,6 +2308,11 @@ export const statements: Record<string, IntentScript> = {
         when: 'yielded',
         emotion: 'resigned',
         text: 'Thank you for doing it yourself. I know you could have ducked it.',
+      },
+      {
+        when: 'act:praise|now:technicalPraise !core',
+        emotion: 'anxious',
+        text: 'That’s lovely to hear. You don’t look very happy saying it, though.',
       },
     ],
   },
