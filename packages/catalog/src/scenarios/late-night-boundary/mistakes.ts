@@ -433,12 +433,16 @@ export const mistakes: Record<string, IntentScript> = {
     ],
     lines: [
       {
-        when: '!act:closing|word:departure|now:hours',
+        when: '!act:closing|word:departure|now:hours|now:formalWarning|now:threat|act:consequence',
         text: [
           'There’s no need to sneer. This isn’t easy for me.',
           'I wish you wouldn’t mock me. I feel bad enough.',
           'You could have just told me. You didn’t have to enjoy it.',
         ],
+      },
+      {
+        when: 'now:formalWarning|now:threat|act:consequence !act:closing|word:departure|now:hours',
+        text: 'So it’s come to warnings. I’ve heard you. You could simply have asked.',
       },
     ],
   },

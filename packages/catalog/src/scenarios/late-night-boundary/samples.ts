@@ -4291,4 +4291,167 @@ after:opening firstExchange [request:boundary] No more night calls.
 after:opening firstExchange [attack:sarcasm] Can't wait, it's the highlight of my night.
 after:opening firstExchange [request:hours] Let's keep 7 pm to 8 am free from now on, [decision:exception] unless a customer is down. [agreementCheck:commit] Can you agree to that?
 after:opening firstExchange [agenda:topicRaised] It's those evening calls I'd like to talk about. [openQuestion:askContent] What are they usually about, from your side?
+[observation:fourNights] Sam, you rang or texted after ten on four nights last week, [observation:notUrgent] and none of it was urgent. [ownership:ownPart] I picked up every time, so you'd no reason to think I minded. [request:hours] From now on, nothing between 7 pm and 8 am [decision:exception] unless a customer's down.
+[empathy:changeIsHard] You say it's fine but you look a bit stung. [openQuestion:askFeelings] What's going through your head?
+[reflection:beenBusy] Yeah, we used to talk all day and now I'm always in meetings. [reflection] Nights are the only time you can get me. [empathy:changeIsHard] That's a real loss and I miss it too. [request:boundary] I still need my evenings.
+[reassurance:notBurden] You're not a nuisance, [refusal:ruleStands] and I'm not taking it back. [consequence:noReply] If you text at night I'll answer after eight. [offer:checkIn] How about fifteen minutes at half nine every morning, just yours?
+[agreement] Good. [request:saveForMorning] Jot the late thoughts down and bring them along. [decision:exception] Outage, ring me, any hour. [nextStep] We start tomorrow, [nextStep:reviewLater] and Friday week you tell me if it's enough.
+[agenda] sam i want to change something [observation:fourNights] we talked after ten pm four nights last week [impact:restImpact] and its wrecking my sleep [request:hours] so i need no calls or messages between seven at night and eight in the morning [decision:exception] except for a customer outage
+[empathy:changeIsHard] i can tell that hurt and im sorry it did [empathy] i know you do it because you care about the work [ownership:ownPart] and i kept answering so thats on me too [openQuestion:probeWhy] whats usually happening when you reach out that late
+[reflection:fearAcknowledged] right so it goes round and round in your head until youve told someone [empathy:fearAcknowledged] that sounds tiring
+[refusal:noQuickOnes] no not even quick ones [decision:ruleStands] the hours stay as they are [reassurance:keepAsking] but i do want to hear this stuff [openQuestion:askSlot] what time in the day would work for you
+[agreement:checkIn] four thirty is good so you can empty your head before going home [nextStep:checkIn] ill book it daily from tomorrow [offer:saveForMorning] and set up a shared list for anything later [nextStep:reviewLater] and well see how its going in two weeks
+[praise] Sam, you know I appreciate how dedicated you are. [observation:topicRaised] The late messages have been getting a bit much though.
+[reassurance:notBurden] I'm not annoyed. [hedge+request:hours] I'd just prefer it if we kept things to before seven or so, [hedge:urgentOnly] unless it's important.
+[reassurance:notBurden] Don't feel bad, I know you didn't realise.
+[request:cutDown] I do still want to cut down on evenings. [offer:daytimeAccess] You can always grab me during the day.
+[hedge+request:saveForMorning] Great, maybe save things up for our one to one. [thanks] Thanks for understanding.
+[observation:fourNights] You contacted me after 10 pm on four nights last week. [observation:notUrgent] Nothing was urgent. [request:hours] Do not contact me between 7 pm and 8 am.
+[decision:exception] The one exception is a customer outage.
+[explanation:roleChanged] We were peers then. [explanation:roleChanged] I am your manager now.
+[offer:checkIn] You have a daily slot at 9:00, ten minutes. [request:saveForMorning] Bring questions to that.
+[decision:ruleStands] You said it's fine, so it's settled. [decision:startNow] It applies from tonight.
+[hedge+impact:restImpact] I've been so tired lately, Sam. [hedge] Phones, eh? They never stop.
+[hedge] I was reading a thing about how everybody should unplug more.
+[hedge] No, no, it's not about anyone. [hedge] Just that some times of day are perhaps better than others for some things.
+[hedge] I wouldn't want to make a rule of it. [hedge] Just, you know, balance.
+[hedge] Anyway I'm sure we'll find a rhythm.
+[request:hours] Sam, I'd like us to stop messaging between 7 pm and 8 am [decision:exception] unless there's a customer outage.
+[closedQuestion:askFeelings] Are you sure it's fine? [empathy:changeIsHard] You seem upset, [thanks:pastFavours] and you've always been there for me.
+[concession:relaxHours] Maybe seven's too strict. [concession:relaxHours] Ten would be OK. [concession:allowIfWorried] Or later if it's really on your mind.
+[refusal:notTheTitle] No, I haven't changed since the promotion! [apology:apologiseAway] Oh, I feel dreadful now.
+[concession:dropBoundary] Scrap the whole thing. [concession:dropBoundary] Call whenever you like, I'm usually up anyway.
+[request:boundary] stop calling me at night sam [observation:fourNights] four times last week [attack:insultCompetence] and every one was pointless drivel
+[attack:insultCharacter] just because you have no life doesnt mean i dont
+[attack:sarcasm] oh here comes the kicked puppy routine its fine its fine [attack:insultCharacter] god youre so clingy
+[attack] we arent mates im your boss [attack:insultCompetence] get that into your thick head
+[attack:threat] one more text and im blocking you and you can kiss your review goodbye
+[jargon] Sam, healthy boundaries are the foundation of sustainable collaboration, and I want to model that.
+[jargon] I'm sensing some emotion. [jargon] All feelings are welcome here.
+[jargon] I really value you. [jargon] I need what I need, and that's non-negotiable.
+[jargon] It sounds like you want to feel heard. [agreementCheck] Did I get that right?
+[jargon] Let's agree on an alternative and hold each other accountable moving forward.
+[observation:fourNights] Sam, you rang or messaged after ten on four nights last week. [ownership:ownPart] I picked up every time, so you'd no reason to think it was a problem. [request:boundary] But I need it to stop. [request:hours] Nothing between 7 at night and 8 in the morning, [decision:exception] unless a customer's down.
+[empathy:changeIsHard] You say it's fine, but you look hurt. [openQuestion:askFeelings] What's going through your head?
+[agreement] Yeah. [reflection:beenBusy] We used to talk all day, then I got this job and now nights are the only time you can get me. [empathy:stillFriends] I miss it too. [reassurance:notBurden] You're not a nuisance.
+[refusal:ruleStands] I'm not taking it back, though, [refusal:noQuickOnes] not even for quick ones. [request:boundary] I need my evenings. [reassurance:keepAsking] And I don't want you going quiet on me either. [openQuestion:askSlot] What time of day would suit you for a proper catch-up?
+[nextStep:checkIn] Quarter past nine, fifteen minutes, every day. [request:saveForMorning] If something's bugging you at night, jot it down and bring it. [consequence:noReply] Text me late and I'll leave it till eight. [decision:exception] Outage, ring me. [agreementCheck] Sound OK?
+[agreement] Good. [decision:startNow] Starts tonight, [nextStep:checkIn] first catch-up's tomorrow, [nextStep:reviewLater] and we'll see how it feels a week on Friday. [offer] I'll bring the tea.
+[agenda] sam i want to change something about how we work [observation:fourNights] last week there were four nights with calls or messages after ten [observation:notUrgent] and none were urgent [request:hours] so from today no contact between seven pm and eight am [decision:exception] unless its a customer outage
+[reassurance:notBurden] youre not in trouble [ownership:ownPart] i answered every single time so i helped make the habit [openQuestion:probeWhy] whats usually going on when you message that late
+[reflection:fearAcknowledged] ah so it goes round and round and you cant sleep till youve told someone [empathy:fearAcknowledged] that sounds really wearing
+[empathy:changeIsHard] i can hear its not totally fine and its okay if it stings [decision:ruleStands] the hours are staying the same though [explanation:restImpact] because i need to switch off
+[offer:saveForMorning] what if you keep a list at night [offer:checkIn] and we go through it at half eight monday wednesday and friday [agreementCheck] would that take the edge off
+[refusal:noQuickOnes] no not even a tiny one [decision:exception] only outages [request:saveForMorning] everything else goes on the list
+[nextStep:checkIn] lovely im putting wednesday half eight in now [nextStep:reviewLater] and well see in two weeks if its enough [praise] im really glad youre on my team sam
+[hedge] Sam, don't take this the wrong way, [observation:topicRaised] but the late messages have been getting a bit much.
+[praise] I know you're just dedicated, and I appreciate it. [hedge+request:hours] I'm trying to keep evenings free, after seven or so.
+[reassurance:notBurden] Please don't feel bad. [concession:allowIfWorried] If it's something important you can obviously still get hold of me.
+[request:boundary] I would still prefer the normal stuff in work hours though. [offer:daytimeAccess] Just grab me during the day.
+[thanks] Great, thanks. [hedge+offer:checkIn] Maybe we can set up a regular slot at some point.
+[observation:fourNights] You contacted me after 10 pm on four nights last week. [observation:notUrgent] None was urgent. [request:hours] From today, no contact between 7 pm and 8 am.
+[decision:exception] The sole exception is a customer outage.
+[decision:roleChanged] How we worked as peers no longer applies.
+[request:saveForMorning] Put other items on a list. [offer:checkIn] You have 9:00 to 9:15 daily.
+[decision:ruleStands] You said it is fine, so that is agreed. [nextStep] Invitation sent.
+[hedge] No, no, not about you as such. [hedge] I just think we could all do with more balance.
+[hedge] Some times of day are maybe better than others for some things, that's all.
+[hedge] I don't want to put a rule on it. [hedge] Just whatever feels sensible.
+[backchannel] Cool. [hedge] I think we sort of get each other anyway.
+[request:hours] Sam, I'd like us to stop messaging between 7 pm and 8 am [decision:exception] unless there's an outage.
+[closedQuestion:askFeelings] Are you sure it's fine? [empathy:changeIsHard] You've gone all quiet. [apology] I didn't mean to hurt you.
+[thanks:pastFavours] You've always been there for me, I know. [concession:relaxHours] Maybe up to ten is OK.
+[concession:allowIfWorried] Or later if it's keeping you awake, obviously. [concession] I'm usually up anyway.
+[retreat:dropBoundary] Oh, forget I said it, I was just tired. [concession:dropBoundary] Call whenever you like, nothing's changed.
+[attack:insultCharacter] Do you have no life at all? [attack:insultCharacter] No one else to pester?
+[attack:sarcasm] Oh, "it's fine". [attack:insultCharacter] Don't you dare do the kicked puppy thing, it's manipulative.
+[attack:insultCharacter] I'm your boss now, not your therapist. [attack:insultCharacter] You were clingy before and you're worse now.
+[attack:threat] One more late text and I block you and write you up. [attack:insultCharacter] Go sulk somewhere else.
+[jargon] Sam, I want to set a clear boundary from a place of compassion.
+[backchannel] I understand. [jargon] It sounds like you have feelings, and I want to validate them.
+[jargon] Self-care isn't selfish. [jargon] You can't pour from an empty cup. [jargon] I need what I need.
+[jargon] I really value you. [openQuestion:askFeelings] How does that sit with you? [jargon] Thank you for sharing.
+[jargon] Let's agree an alternative that works for both of us and review it going forward.
+[greeting] It's good to see you, Sam. [agenda:topicRaised] I want to talk about evenings. [observation:fourNights] Last week you messaged or rang after ten on four nights, [ownership:ownPart] and I answered each time, which is on me. [request:hours] From now on I need no contact between 7 pm and 8 am, [decision:exception] unless it's a customer outage.
+[refusal:noQuickOnes] No, quick questions wait until morning too. [empathy:changeIsHard] You say it's fine, but you look a bit hurt. [openQuestion:probeWhy] What's happening for you at that time of night?
+[empathy:fearAcknowledged] That sounds lonely, and frightening. [openQuestion:probeWhy] What are you afraid would happen if there were a mistake?
+[praise:goodJudgement] Your work is consistently good, [openQuestion:probePast] so I wonder where that comes from. [closedQuestion:probePast] Did something happen? [reassurance:probeInvite] I won't think any less of you.
+[thanks:thanksForTelling] Thank you for trusting me with that. [empathy:fearAcknowledged] Being named like that was wrong, and anyone would be shaken. [decision:ruleStands] The evenings still stand, [reassurance] but you won't be deciding alone: [offer:checkIn] let's take fifteen minutes at 4.30 every day to go over anything that's worrying you. [agreementCheck] How does that sound?
+[request:saveForMorning] Write it down and bring it to the next day's slot. [decision:exception] If a customer is down, ring me straight away. [reassurance:backYou] For anything else, I'll back whatever call you make.
+[refusal] No, Sam. [decision:ruleStands] Knowing the reason makes me more certain that the help belongs in the daytime. [decision:startNow] We start tonight, [nextStep:checkIn] with our first slot tomorrow at 4.30. [agreementCheck:commit] Are you with me?
+[thanks] Thank you, Sam. [nextStep:reviewLater] Let's look at how it's going in two weeks. [thanks:thanksForTelling] I'm really glad you told me.
+[agenda:topicRaised] That's the thing, mate. [observation:fourNights] You rang or texted after ten four nights last week [observation:notUrgent] and none of it was urgent. [request:boundary] I need that to stop.
+[ownership:ownPart] Fair point, I picked up every time and never said owt. [ownership:ownPart] That's my fault. [explanation:notTheTitle] It's not the title, [impact:restImpact] I'm just knackered. [request:hours] Nothing between 7 at night and 8 in the morning [decision:exception] unless a customer's down.
+[refusal] No, hang on, I do mind. [reflection] You're lying awake? [openQuestion:probeWhy] What's got you so worried about causing one?
+[agreement] No, you weren't. [openQuestion:probePast] So what changed?
+[empathy:fearAcknowledged] They should never have read your name out. [empathy] I'm sorry, Sam. [offer:checkIn] Tell you what, we do a quarter of an hour at five every day and look over whatever's bugging you before you go home.
+[advice:saveForMorning] Stick it on a list and go to bed. [reassurance:saveForMorning] It'll keep till we meet.
+[refusal] No, mate. [reassurance:stillFriends] I care about you [decision:hours] but seven's seven. [nextStep:checkIn] We start tomorrow at five, [agreementCheck] alright?
+[praise] Good man. [closing:checkIn] See you at five tomorrow, [request:saveForMorning] bring your list.
+[agenda:topicRaised] actually thats what i wanted to talk about [praise:stillFriends] i love working with you [impact:restImpact] but the late calls are wearing me out [observation:fourNights] it was four nights last week after ten [request:boundary] and i need my evenings back
+[ownership:ownPart] youre right i should have said something sooner and thats on me [reassurance:stillFriends] were still friends that hasnt changed [openQuestion:probeWhy] can i ask why it tends to be so late at night
+[reassurance:stillFriends] sam ive known you for years [reassurance:probeInvite] nothing you say is going to change how i see you [openQuestion:probeWhy] whats the reason
+[empathy:fearAcknowledged] that sounds exhausting [closedQuestion:probePast] has that actually happened before something going wrong and nobody catching it
+[empathy:fearAcknowledged] oh sam im so sorry that should never have been put on you [reassurance:backYou] if a call goes wrong now i will back you [request:hours] what i need is nothing between 7 pm and 8 am [decision:exception] unless its a customer outage [offer:checkIn] and we do a check in every morning instead
+[empathy] i know and i do care about that [explanation] but me picking up at eleven isnt fixing it [openQuestion:askPlan] what could you do at night instead of ringing me
+[refusal:ruleStands] no lovely the nights stay off [praise:saveForMorning] but writing it down is a great idea [nextStep:checkIn] bring the list at nine tomorrow [reassurance] and well get your nerve back together [agreementCheck] ok
+[thanks] thank you sam that means a lot [closing:checkIn] see you at nine tomorrow
+[greeting] Hi Sam. [agenda:topicRaised] Is about the messages in the night. [observation] They are too many [impact:restImpact] and I am not sleeping good.
+[request:hours] Please no message or call after 7 pm until 8 am. [decision:exception] Only if customer has outage.
+[explanation:notTheTitle] It is not because of title. [explanation:alwaysMinded] Also before I was tired, only I didn't say it.
+[offer:checkIn] Maybe we can have a short meeting each morning, 15 minutes, [request:saveForMorning] and you bring all your questions there?
+[advice:saveForMorning] You write it in a note and we look it together next morning.
+[refusal] Ten is too late for me, [explanation:homeImpact] I have small children. [decision:hours] It stays 7.
+[refusal:boundary] Do not ring tonight. [request:hours] No contact between 7 pm and 8 am from now on, [decision:exception] except for a customer outage.
+[refusal] No. [request:saveForMorning] Questions can wait until 8 am.
+[refusal] No. [decision:hours] Seven.
+[request:saveForMorning] Put your questions in a list. [nextStep:checkIn] We will go through it daily at 9.30.
+[refusal] No. [refusal:allChannels] Texts count as contact.
+[observation] Your work is adequate. [decision:startNow] The rule starts today. [request:askRecap] Confirm you have understood.
+[agreement] Good. [nextStep:checkIn] 9.30 tomorrow. [closing] That is all.
+[agreement:beenBusy] Ha, yeah, it's been mad hasn't it. [hedge:playDown] It's nothing really, [hedge+agenda] I just thought we could maybe have a think about, I don't know, communication and stuff.
+[hedge+observation:topicRaised] I suppose it's just that sometimes things come through a bit on the late side, [hedge] and, I mean, I do it too probably, [hedge+impact] it's just been a bit much maybe.
+[hedge] Oh, I don't really want to make it a rule as such, [hedge+request:cutDown] maybe just sort of, less, in the later part of the evening? [hedge] If that makes sense?
+[hedge:otherCutoff] Um, I don't know, I guess after dinner-ish? [hedge:otherCutoff] Seven, eight, something like that, depending, till the morning sort of thing.
+[hedge:notTheTitle] Oh, no, it's not, I mean I hope I haven't changed, [hedge:changeIsHard] it's a bit weird for me too honestly, being the manager and everything.
+[reflection:probeEmail] Eleven times, gosh. [empathy] That's, yeah, that's a lot. [hedge+offer:checkIn] Maybe we could find some time in the day at some point, or something, to look at things?
+[hedge] Oh, okay, if you're sure. [hedge:deferDecision] Well, um, shall we just see how we get on then?
+[hedge+concession:allowQuick] I mean, I guess if it's really quick, maybe the odd one, [hedge:cutDown] but not, like, all the time ideally.
+[hedge+refusal:softRefusal] Tonight's a bit, hmm, I'd sort of rather not if it can wait till tomorrow, if you don't mind too much?
+[hedge+concession:allowIfWorried] I suppose if it's really, really bad, yeah. [closing] Anyway, I'd better run, [hedge:deferDecision] we'll work something out.
+[greeting] hey! [reassurance:playDown] its nothing bad i promise. [hedge+request:cutDown] just wonderd if maybe you could text a bit less late at nite? [hedge] only if thats ok
+[hedge+request:hours] i dunno maybe after 7? [hedge] but its not a hard rule or anythign
+[reassurance] no no dont be like that!! [retreat:dropBoundary] forget i said it, [concession:dropBoundary] you can mesage whenever you need
+[concession:allowOnce] yeah ok half ten is fine, ill be up anyway prob
+[hedge:homeImpact] sundays are kinda family time [concession:allowIfWorried] but ok if its realy bad
+[concession:dropBoundary] sure just keep ringing till i pick up lol
+[attack] Yeah, well, you're about to find out. [attack:topicRaised] I'm sick to death of you ringing me at midnight about nothing.
+[attack:sarcasm] Oh spare me the wounded puppy act. [observation:fourNights] Four nights last week. [request:hours] Stop calling me after seven.
+[attack:insultCharacter] Any normal adult knows you don't phone your boss at 11pm. [refusal:guiltNamed] Don't pin this on me.
+[attack:insultCompetence] Then get them right by yourself like everyone else does. [attack:insultCharacter] I'm your manager, not your babysitter.
+[attack:threat] I'm not mocking you, I'm warning you. [request:hours] No calls after seven. [agreementCheck] Got it?
+[dismissive] Suits me. [attack:guiltNamed] Try the guilt trip on someone who cares.
+[dismissive:belittleWorry] Not my problem. [dismissive+closing] We're finished, get back to your desk.
+[jargon] Boundaries are bridges, Sam, and I want to honour yours and mine.
+[jargon] I'm holding space for both of our needs.
+[jargon] I want to be intentional about protecting my energy and showing up fully.
+[jargon] Clear is kind. [jargon] I'm speaking my truth with love.
+[jargon] Let's co-design a sustainable operating rhythm.
+[jargon] I see you, and your experience is valid.
+[jargon] we have to put on our own oxygen masks first and trust the process
+[jargon] I'm using I-statements and naming my needs.
+[jargon] This is an invitation to lean into your growth edge.
+[jargon] Let's find a win-win that centres wellbeing.
+[jargon] Connection before correction, that's my leadership philosophy.
+[jargon] I'm being firm on the issue and soft on the person.
+[jargon] Set the boundary, acknowledge the feeling, offer the alternative.
+[jargon] i want to normalise open dialogue and psychological safety
+[jargon] Thank you for your vulnerability. [jargon] Let's sit with that.
+[jargon] I'm bringing radical candour and deep empathy to this moment.
+[jargon] Let's unpack the learnings and circle back on action items.
+[jargon] My role is to empower you to be your best self.
+[jargon] Two things can be true, and I'm holding the tension.
+[jargon] I'm reflecting back what I hear so you feel seen.
+[observation:fourNights] Four nights last week, Sam. Four. [attack+request:boundary] Stop ringing me with your pointless drivel.
+[attack:fourNights] Friends don't wake me up four nights a week. [consequence:formalWarning] Ring me after seven again and it goes on your record.
 `;

@@ -29,14 +29,14 @@ export const statements: Record<string, IntentScript> = {
         text: 'So those hours are off limits. Oh. No, that’s fine.',
       },
       {
-        when: '!again !yielded word:seven !now:exception',
+        when: '!again !yielded word:seven !now:exception|act:hedge',
         text: [
           'A seven o’clock cut-off. Goodness. That’s very official.',
           'Nothing after seven. Oh. I didn’t realise I’d need opening hours.',
         ],
       },
       {
-        when: '!again !yielded word:seven word:eight !now:exception|offended|disclosed',
+        when: '!again !yielded word:seven word:eight !now:exception|offended|disclosed|act:hedge|now:otherCutoff',
         text: [
           'Seven at night till eight. I didn’t realise I’d need opening hours.',
           'Nothing from seven to eight. Thirteen hours. Not that I’m counting.',
@@ -107,6 +107,10 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again !yielded word:seven now:exception word:customer disclosed !offended',
         text: 'Outages only, after seven. I thought that was coming. It does frighten me a bit.',
+      },
+      {
+        when: '!again !yielded word:seven act:hedge !now:exception|offended',
+        text: 'From about seven, then. Oh. That’s earlier than I’d have guessed.',
       },
     ],
   },
@@ -674,6 +678,10 @@ export const statements: Record<string, IntentScript> = {
           'You’re not going to be moved, are you. I can usually move you.',
           'So it stands. I did think you might wobble.',
         ],
+      },
+      {
+        when: 'core now:ownPart|act:ownership|act:apology !act:refusal|no|yielded|conceded|everOffended',
+        text: 'That’s decent of you to say. It still smarts a little.',
       },
       {
         when: 'again !yielded core',
