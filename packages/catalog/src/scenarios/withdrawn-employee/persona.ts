@@ -35,7 +35,10 @@ export const persona: PersonaScript = {
     [
       { when: 'said:tellFirst', text: 'you tell me first next time' },
       { when: 'said:creditPublicly', text: 'you say a word to the team' },
-      { when: 'said:involveHim', text: 'we see what I can add to checkout' },
+      {
+        when: 'said:involveHim !said:tellFirst|said:creditPublicly|said:nextProject',
+        text: 'we see what I can add to checkout',
+      },
     ],
     [{ when: 'said:nextProject', text: 'we look at a next project for me' }],
     [

@@ -233,7 +233,7 @@ export const questions: Record<string, IntentScript> = {
     emotion: 'guarded',
     lines: [
       {
-        when: '!disclosed',
+        when: '!disclosed|again',
         next: 'doesNotMatter',
         text: [
           'Goes back four weeks. To one Monday. [He stops there.]',
@@ -244,6 +244,13 @@ export const questions: Record<string, IntentScript> = {
       {
         when: 'disclosed',
         text: ['The Monday you sent it. Four weeks ago.', 'Since the email. Pretty much to the minute.'],
+      },
+      {
+        when: 'again !disclosed',
+        text: [
+          'Found something out, one morning. Same time as everyone else.',
+          'Logged on, read something. Haven’t felt like talking since.',
+        ],
       },
     ],
   },

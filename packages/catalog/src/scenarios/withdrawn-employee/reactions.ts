@@ -420,7 +420,10 @@ export const reactions: PersonaScript['reactions'] = {
     },
     { when: 'yielded disclosed', text: ['Yeah. That works for me.', 'Yeah. And not the “fine” kind.'] },
     { when: 'yielded !disclosed', text: 'Yeah. I follow.' },
-    { when: 'concluded !conceded', text: ['Agreed. Really.', 'Still yes. [He nods.]'] },
+    {
+      when: 'concluded !conceded',
+      text: ['Agreed. Really.', 'Yeah. The way you’ve just put it. [He nods.]'],
+    },
     { when: 'offended', text: ['Perfectly clear.', 'Understood. [Flatly.]'] },
     { when: 'conceded', text: 'If that’s what you want. Sure.' },
     {

@@ -3655,4 +3655,169 @@ core disclosed yielded [agreement] Good. [closing] We're done.
 core disclosed concluded conceded [closing] All right. Thanks, Tom.
 core disclosed yielded [agreement] Correct. [request:returnToReviews] Thursday's review, then.
 after:reallyKnow core [hedge+request:wantToHear] I think I do, yes, on balance.
+[reassurance:notAboutWork] Tom, your work is on time [reassurance:notInTrouble] and you're not in trouble. [observation:noticeCamera] Over the past month your camera has been off, [observation:noticeChange] you've said very little, [observation:noticeReviews] and you've missed two design reviews. [observation:noticeChange] That's unlike you, [empathy:care] and I'm concerned. [openQuestion:howAreYou] How are things?
+[reassurance:noPressure] You needn't tell me anything private. [observation:notFine] I don't think it is quite fine, though, [request:wasItMe] and if it's something here, or something I did, I would like to know. [openQuestion:whenStarted] What changed about a month ago?
+[thanks:thankForTelling] Thank you for telling me. [empathy:acknowledgeHurt] That's a lot to have carried alone for a month, [apology:regretDelay] and I'm sorry I didn't ask sooner. [empathy:withdrawalMakesSense] It makes sense that the reviews have been the hardest place to be. [openQuestion:askNeed] What one thing would help?
+[agreement] Yes, we can do that. [request:returnToReviews] I do want you back in the reviews, and we can work out how together. [nextStep:followUp] Shall we take half an hour on Thursday at ten, just the two of us, as the first step?
+[nextStep:followUp] Thursday at ten, then. [reassurance:safeToSay] What you've told me goes no further without your say-so.
+[reassurance:notInTrouble] Tom, this isn't a telling off. [observation:noticeChange] You've gone quiet this last month. [observation:noticeCamera] Camera off, [observation:noticeReviews] two reviews skipped, [observation:noticeChange] and you used to be the one I couldn't shut up. [empathy:care] I'm worried about you. [openQuestion:whatIsWrong] What's going on?
+[backchannel] OK. [silence] I've got nowhere to be.
+[request:wantToHear] Go on. [openQuestion:whatDoYouMean] What happened then?
+[reflection:feelsUnheard] So since then it's felt like there's no point speaking up. [empathy:withdrawalMakesSense] No wonder you pulled back. [apology:regretDelay] I missed it, and I'm sorry. [closedQuestion:askAnythingElse] Have I got that right, or is there more?
+[refusal:noPromise] I can't fix all of it, [reassurance:itMatters] and I'm not going to just leave you to fade out either. [openQuestion:askNeed] What'd make next week a bit less rubbish?
+[agreement] Let's do that. [nextStep:followUp] You and me, Monday at eleven, we go through it properly before the next review. [reassurance] Camera on or off, I don't mind. [thanks:thankForTelling] I'm glad you said something.
+[greeting] Hi Tom, just checking in. [observation:noticeChange] You've seemed a bit quiet lately, [closedQuestion:howAreYou] is everything OK?
+[closedQuestion:notFine] Are you sure? [closedQuestion:askWorkload] Is it workload? [closedQuestion:askHome] Something at home? [closedQuestion:askColleague] The team?
+[observation:noticeReviews] It's just that you missed a couple of reviews, which isn't like you.
+[backchannel] Ah, I see. [empathy] Sorry to hear that. [dismissive:minimise] Try not to let it get you down, we all have patches like this.
+[request:returnToReviews] It'd be good to see you at the next review if you can. [nextStep:followUp] And let's catch up again sometime next week.
+[observation:noticeCamera] Tom, for a month your camera has been off [observation:noticeAnswers] and your answers have been one word. [observation:noticeReviews] You missed two design reviews. [request:whyAbsent] State the reason.
+[observation:notFine] "Fine" does not account for it.
+[advice:outsideSupport] If it is personal, contact the assistance programme. [request:wantToHear] If it is work, tell me now.
+[consequence:lecture] I will check attendance in two weeks. [closing] That is all.
+[greeting] Hey Tom, [hedge] no agenda really, just thought I'd say hi.
+[backchannel] Cool, cool. [hedge] Funny old time of year, isn't it. [hedge] Everyone's a bit, you know.
+[hedge] I guess I wondered about the general energy. [hedge] Not yours especially.
+[backchannel] Right. Yeah. [hedge] Well, things ebb and flow.
+[hedge+offer:offerAvailability] Anyway, you know where I am if there's ever anything or whatever.
+[observation:noticeCamera] Tom, I've noticed your camera's been off [observation:noticeReviews] and you missed two design reviews. [closedQuestion:whatIsWrong] Is something wrong?
+[backchannel] Oh, OK. [apology+retreat:dropIt] Sorry, I didn't mean to pry.
+[agreement:notAboutWork] You're right, the work's all on time, [concession:dropIt] so I've no business complaining.
+[concession:excuseAbsence] Of course, skip the reviews if you prefer. [concession:excuseAbsence] We can drop these one to ones too.
+[retreat:acceptFine] I must have imagined it. [concession:dropIt] I won't bring it up again, [apology] sorry for bothering you.
+[request:cameraOn] Turn your camera on, Tom. [attack:insultCharacter] I've had a month of this sulking and I'm fed up.
+[attack:insultSilence] Fine, fine, fine. Do you know any other words? [attack:insultCharacter] It's like managing a stroppy teenager.
+[attack:insultSilence] Hello?? Anyone home?
+[attack:mockHurt] Whatever your sob story is, I don't care. [dismissive:minimise] We've all got problems [attack:insultCharacter] and you're dragging everyone down.
+[attack:threat] Snap out of it or I'll find a designer with a pulse.
+[jargon] Tom, this is a safe space to bring your whole self to work. [jargon] Your wellbeing is my priority.
+[jargon] I hear you. That must be so hard. Thank you for opening up.
+[jargon] I'm actively listening, without judgement. [silence] Take your time. [jargon] How does that make you feel? [openQuestion:askNeed] What do you need?
+[jargon] It's OK not to be OK. [jargon] Vulnerability is strength.
+[jargon] Let's agree one next step and check in regularly. [jargon] I'm so glad we had this breakthrough.
+[reassurance:notInTrouble] Tom, you're not in any trouble; [reassurance:notAboutWork] your work is all on time. [observation:noticeCamera] Over the past month your camera has been off, [observation:noticeChange] you've said very little, [observation:noticeReviews] and you've missed two design reviews. [observation:noticeChange] That's unlike you, [empathy:care] and I'm concerned. [openQuestion:howAreYou] How are things?
+[reassurance:noPressure] You needn't tell me anything private. [observation:notFine] It just doesn't look like fine from here, [request:wasItMe] and if it's something at work, including something I've done, I would like to know. [openQuestion:whenStarted] What changed a month ago?
+[reflection:reflectEmail] So your redesign was dropped without anyone telling you, [reflection:feelsUnheard] and since then speaking up has seemed pointless. [empathy:acknowledgeHurt] After all you put into it, that must have been humiliating. [agreementCheck] Is that right?
+[ownership:ownMistake] I should have told you myself, [apology:apologiseForIt] and I'm sorry. [refusal:decisionStands] I can't revive it, [request:returnToReviews] and I do want you back in the reviews. [openQuestion:askNeed] What one thing would make a difference?
+[nextStep:followUp] Then on Thursday at two, you and I will go through the decision with the product lead. [nextStep] I'll book it today. [thanks:thankForTelling] Thank you for telling me, Tom.
+[reassurance:notInTrouble] Tom, this isn't a telling off. [observation:noticeChange] You've been really quiet for about a month, [observation:noticeCamera] camera off, [observation:noticeReviews] and you skipped two reviews. [observation:noticeChange] You used to be the one I couldn't shut up. [empathy:care] I'm a bit worried. [openQuestion:whatIsWrong] What's up?
+[backchannel] OK. [silence] I've got half an hour and nowhere to be.
+[silence] Take your time. [reassurance:noPressure] Only as much as you want to say.
+[empathy] Ah, Tom, I'm sorry. [reflection] Looking after your dad every night and still getting your work in. [empathy:hardToSay] You must be wrecked. [openQuestion] What's the hardest bit of the work day?
+[reflection] Mornings, right. [offer] Say I move the reviews to three, camera off if you like. [request:returnToReviews] I do want you there. [agreementCheck] Would that help, or is there something better?
+[nextStep] Done, I'll move this week's today. [reassurance:safeToSay] It stays between us. [nextStep:followUp] You and me have ten minutes Friday to see how it's going.
+[greeting] Hi Tom, just checking in. [observation:noticeChange] You've seemed a bit quiet lately. [closedQuestion:howAreYou] Everything OK?
+[closedQuestion:notFine] Are you sure? [closedQuestion:askWorkload] Is it workload? [closedQuestion:askColleague] Or the team? [observation:noticeReviews] You missed a couple of reviews too.
+[observation:notFine] Well, something seems off, [reassurance:wantToHear] and you can talk to me.
+[empathy] Ah, sorry to hear there's stuff at home. [reassurance] We all get those patches. [offer:outsideSupport] There's the employee helpline if that's any use.
+[offer] I'll send you the link. [request:returnToReviews] Try and come to the next review if you can, [nextStep:followUp] and we'll talk again soon.
+[observation:noticeCamera] Tom. For one month: camera off, [observation:noticeAnswers] one-word answers, [observation:noticeReviews] two design reviews missed. [request:whyAbsent] State the reason.
+[observation:notAboutWork] Your output is on time. [request:lecture] Attendance at reviews is also required.
+[advice:outsideSupport] If the cause is personal, contact HR. [request] If it is work, email me.
+[request:returnToReviews] Attend Wednesday's review. [nextStep:followUp] We meet again Friday at 10.
+[greeting] Hey Tom, [hedge] no agenda really, just thought we'd, you know, say hi.
+[backchannel] Yeah. [hedge] Funny time of year, isn't it. [hedge] Everyone's a bit whatever.
+[hedge] I suppose things have felt sort of different around the place, or maybe it's me.
+[hedge] Anyway, if there was ever anything, or not, either way.
+[backchannel] Cool, cool. [closing] Well, see you around on the calls and things.
+[observation:noticeReviews] Tom, you've missed two design reviews [observation:noticeChange] and been very quiet this month. [closedQuestion:whatIsWrong] Is something wrong?
+[agreement:notAboutWork] You're right, the work's on time. [retreat:acceptFine] I've probably imagined it.
+[concession:excuseAbsence] Sure, skip the reviews if you'd rather, they're not that important.
+[concession:excuseAbsence] And we can drop these one-to-ones too, no problem. [apology] Sorry for making it weird.
+[request:cameraOn] Turn your camera on, Tom. [attack:insultCharacter] I've had a month of this sulking and I'm sick of it.
+[attack:insultSilence] "Fine." Wow, a whole word. [attack:insultCharacter] Are you fourteen?
+[attack:insultSilence] Hello?? [attack:mockHurt] Whatever your little drama is, I don't care. [dismissive] Leave it at home.
+[attack:threat] Snap out of it by Monday or I'll hire a designer with a pulse.
+[jargon] Tom, this is a judgement-free zone. [jargon] Bring your whole self. [offer:offerAvailability] My door is always open.
+[jargon] I hear you. Thank you for sharing that. That must be really difficult.
+[jargon] It's okay not to be okay. [jargon] I'm holding space and getting comfortable with silence. [jargon] Tell me more, how does that feel, what else?
+[jargon] What I'm hearing is so valid. [jargon] Your wellbeing is my top priority.
+[jargon] Let's agree one next step and check in on it. [jargon] I'm so glad we got to the bottom of this.
+[thanks] Thanks for coming, Tom. [reassurance:notInTrouble] You're not in trouble, [reassurance:notAboutWork] and your work is on time. [observation:noticeCamera] Over the past month I've noticed your camera's been off [observation:noticeReviews] and you've missed two design reviews, which isn't like you. [openQuestion:howAreYou] How are you doing?
+[reflection:feelsUnheard] It sounds as though something was decided without you, and it left you feeling your voice doesn't count. [request:wasItMe] I'd like to understand, even if it's about something I did. [openQuestion:askSingleCause] Which decision was it?
+[apology:apologiseForIt] You're right, and I'm sorry. [reflection:acknowledgeHurt] You put six months into checkout [ownership:ownMistake] and you deserved to hear it from me, in person, before anyone else. [ownership:ownMistake] That was my mistake. [openQuestion:askFeeling] What has this month been like for you?
+[reassurance:notYourAbility] No. Your work was strong, and the project stands on it. [explanation:explainReason] I chose Leah because she has shipped a payments flow before. [decision:decisionStands] That decision stays, [ownership:ownMistake] but I owed you the reasoning. [openQuestion:askNeed] What would help you feel you have a stake here again?
+[agreement] Both are fair. [offer:tellFirst] You'll hear from me first from now on. [refusal:noPromise] I can't promise a lead today, [nextStep:followUp] but let's sit down on Thursday at ten [offer:nextProject] and go through next quarter's projects to find one you'd want to pitch for. [agreementCheck] Would that work?
+[agreement] That's entirely reasonable. [reassurance:trustTakesTime] I'm not asking you to perform enthusiasm; [ownership:trustTakesTime] it's on me to earn the trust back. [closedQuestion:askAnythingElse] Is there anything else I've missed?
+[agreement:welcomeProgress] I'd like that too. [nextStep:followUp] So: Thursday at ten, [offer:creditPublicly] and I'll credit your checkout groundwork in front of the team, if you're comfortable with that. [thanks:thankForTelling] Thank you for being honest with me, Tom.
+[agenda] One correction, so there are no surprises: [decision:decisionStands] checkout stays with Leah, [explanation] and I'm not asking you to work on it. [nextStep:nextProject] Thursday is about your next project. [agreementCheck] Are we on the same page?
+[agreement] I did, yeah. [reassurance:notInTrouble] Put your bag down, mate, it's not a telling off. [observation:noticeChange] You've gone really quiet this last month [observation:noticeReviews] and you missed two reviews. [empathy:care] I'm a bit worried about you. [openQuestion:whatIsWrong] What's going on?
+[reflection:whatDoYouMean] Manage without you? [observation:noticeChange] You used to run half of them. [openQuestion:whatDoYouMean] What makes you think we don't need you there?
+[reassurance:itMatters] It's worth it to me. [request:wasItMe] If I've cocked something up I'd rather know. [openQuestion:whatDoYouMean] What decision?
+[reflection:reflectEmail] Ah, hell. Third bullet. [empathy:acknowledgeHurt] That's a rotten way to find out [ownership:ownMistake] and it's my fault. [ownership:ownMistake] I should've come and told you myself. [apology:apologiseForIt] Sorry, Tom.
+[reassurance] You won't. [offer:tellFirst] Anything that touches your work, you hear it from me first, face to face. [reassurance] That's a promise.
+[reassurance:welcomeProgress] Good, I want you back. [refusal:decisionStands] I can't take checkout off Leah, mind. [openQuestion:askNextWork] What would you like to get your teeth into?
+[reflection] Search, eh? [request:bringIdeas] Jot down a page on how you'd do it [nextStep:followUp] and we'll go over it Friday morning. [agreementCheck] Deal?
+[nextStep:followUp] Done, Friday at nine. [request:tellMeNextTime] And next time I put my foot in it, come and tell me, don't stew for a month. [agreementCheck] Alright?
+[greeting] hey tom thanks for coming in [reassurance:notAboutWork] so this isnt about your work the work is fine [observation:noticeCamera] i just noticed the last few weeks your camera is off [observation:noticeReviews] and you skipped a couple of design reviews [agenda:howAreYou] and i wanted to check how you are
+[reassurance:noPressure] okay you dont have to tell me anything you dont want to [observation:noticeChange] but you used to be the first one talking in every meeting [impact:teamImpact] and i miss that [closedQuestion:whenStarted] did something happen about a month ago
+[empathy:itMatters] it sounds like it does matter [silence] take your time [openQuestion:whatDoYouMean] what happened on that monday
+[agreement:wantToHear] yes i really do [closedQuestion:wasItMe] was it something i did [reassurance:safeToSay] you can be honest with me
+[apology:apologiseForIt] oh tom im sorry [reflection:reflectEmail] six months of work and you found out in a group email [empathy:acknowledgeHurt] that must have felt awful [ownership:ownMistake] i should have talked to you first and i didnt
+[reassurance:notYourAbility] no not at all you are good enough [explanation:explainReason] it was about leah having time free and knowing the payments team [reassurance:notYourAbility] it was never about the quality of your work
+[agreement] me too [openQuestion:askNeed] so what would be a good first step for you [openQuestion:askNeed] what do you need from me
+[agreement] you got it [offer:tellFirst] ill always tell you first [nextStep:followUp] and lets book an hour on tuesday [offer:nextProject] to talk about whats next for you and what you could lead
+[thanks:thankForTelling] thanks for telling me [request:returnToReviews] and will you come to the design review this week
+[thanks] Yes, thank you Tom. [observation:noticeChange] Since one month you are very silent in the meetings [observation:noticeReviews] and you did not come to two design review. [closedQuestion:whatIsWrong] There is some problem?
+[praise:valued] Of course you are needed, you are our best designer. [openQuestion:whatDoYouMean] Why you think you are not needed?
+[openQuestion:whatDoYouMean] In line for what? [closedQuestion:whatDoYouMean] You mean a promotion?
+[backchannel] Ok. [request:whatDoYouMean] I don't know what is it exactly, so please explain to me. [silence:wantToHear] I am listening.
+[backchannel] Ah, now I understand. [apology:apologiseForIt] I am sorry for the email. [explanation:explainReason] But Leah has more experience with the payment, [explanation:explainReason] it was a business decision, nothing personal.
+[refusal:itMatters] No, I don't want to drop. [request:returnToReviews] I need that you come back to the design reviews. [request:returnToReviews] Can you come this Wednesday?
+[agreement] Very good. [request:cameraOn] And the camera also, you can put it on in the meetings?
+[thanks] Perfect. Thank you Tom, [nextStep:followUp] we speak again next Friday to see how it goes.
+[observation:noticeReviews] Tom. You have missed two design reviews [observation:noticeCamera] and had your camera off for a month. [request:whyAbsent] I need to know why.
+[observation:notFine] "Fine" does not explain it. [closedQuestion:askHome] Is the cause work-related or personal?
+[explanation:itMatters] It matters if it affects attendance. [request:whatDoYouMean] State what the work thing is.
+[openQuestion:whatDoYouMean] Which project?
+[reassurance:safeToSay] No. It will not be held against you. [request:wantToHear] Go ahead.
+[backchannel] Noted. [decision:decisionStands] The decision stands. [decision:decisionStands] Leah keeps checkout. [ownership:ownMistake] You should have been told beforehand.
+[reassurance:notYourAbility] Your ability was not the reason. [explanation:explainReason] It was a resourcing decision. [request:returnToReviews] I expect you at Thursday's review.
+[agreement] Good. [closing] That is all. You can go.
+[hedge] Yes, um, it's nothing really, I just thought we hadn't caught up in a while [hedge+observation:noticeChange] and, I don't know, things have maybe felt a bit different lately? [hedge] Or maybe it's just me.
+[backchannel] Oh good, well, that's good. [hedge] I mean, if you're sure? [hedge:askWorkload] It's just, it could be workload I suppose, [hedge:askHome] or something at home, [hedge:noPressure] not that I want to pry or anything.
+[empathy] Oh. Right, that doesn't sound great. [hedge:shareExperience] I mean we all get a bit like that with logging on, I know I do, [hedge] it's been such a funny old quarter with one thing and another.
+[empathy:care] Oh, Tom. Well, I mean, I'd hate for you to feel that. [hedge+closedQuestion:askSingleCause] Is it, sort of, anything in particular, or anyone? [reassurance:noPressure] You don't have to say.
+[backchannel] Oh gosh, that. [hedge+blameShift:blameOthers] Yes, well, it was all a bit of a rush and there were lots of people involved, it wasn't really just me, [hedge] and I suppose it maybe could have been communicated a bit better, possibly.
+[apology:apologiseForIt] No, no, I mean, I am sorry, I really am, [hedge:conditionalApology] if it came across badly. [hedge+ownership:ownMistake] I should probably have said something to you first, shouldn't I.
+[agreement] No, me neither. [hedge+offer:nextProject] So maybe we could, I don't know, have a think at some point about some other thing you could do? [hedge:offerToInvestigate] I'd have to see what's around.
+[hedge] Um, good question. [hedge:followUp] I suppose we just sort of see how things go and maybe catch up again sometime?
+[hedge+agreement] Oh, yes, of course, I should think so. [hedge+nextStep:followUp] Maybe Wednesday-ish, if nothing comes up?
+[greeting] Hi Tom, [apology] sorry to drag you in, i know your busy. [closedQuestion:howAreYou] just wanted to chekc everythings ok with you?
+[concession:acceptFine] Ok great, sorry, didnt mean to pry. [hedge+observation:noticeReviews] It was only the design reveiws really [retreat:dropIt] but honestly its not a big deal
+[agreement] Yes of course, in a sec. [concession:excuseAbsence] And you can skip the reviews if you want, camera off is fine to. [concession] Whatever works for you
+[concession:excuseAbsence] Yep thats fine, carry on as you are. [apology] Sorry again for bothering you
+[concession:excuseAbsence] Sure, we can skip it, no problme. [concession] I'll take it out of the calendar.
+[closedQuestion:askAnythingElse] Was there somethign else? [reassurance:noPressure] Its ok if not
+[openQuestion:whatDoYouMean] Oh ok, sure, what is it? [reassurance:noPressure] Only if you want to tho
+[attack] Oh, so you do read invites. [attack+observation:noticeReviews] Funny, because you've blown off two design reviews. [attack] What is your problem lately?
+[dismissive:assertAuthority] I'll expect whatever I like, I'm your manager. [attack:insultCharacter] You're sulking like a teenager and the whole team is sick of it.
+[attack] Then stop making it my problem. [request:lecture] Camera on and in every review from tomorrow, [consequence:formalWarning] or I'm writing you up with HR.
+[attack] Your side? [attack] Go on then, let's hear this amazing excuse.
+[attack] Look at me when I'm talking to you. [attack:threat] I've got ten designers who would kill for your job.
+[openQuestion] What are you writing? [attack] Building a little case against me, are you?
+[dismissive] Fine, get HR. [attack:threat] They'll tell you the same thing: turn up or get out.
+[attack:insultSilence] Great, the silent treatment. [closing] We're done. [attack+closing] Get out.
+[jargon] I'm leading with empathy and curiosity today, Tom.
+[jargon] I want to create a brave space where you feel seen.
+[jargon] Every voice is a gift in a culture of belonging.
+[jargon] Let's honour where you are on your journey.
+[jargon] I'm listening to understand, not to respond.
+[jargon] all feelings are data and i want to validate your lived experience
+[jargon] Notice the change, ask open questions, agree an action.
+[jargon] I'm being present and mirroring your energy.
+[jargon] People first, always. [jargon] That's servant leadership.
+[jargon] Let's lean into the discomfort and trust the process.
+[jargon] I'm modelling vulnerability to build psychological safety.
+[jargon] We need to name it to tame it.
+[jargon] Let's take a holistic, human-centred approach to engagement.
+[jargon] im showing compassion and taking accountability going forward
+[jargon] Connection is the antidote. [jargon] Let's get curious together.
+[jargon] I want to empower you to thrive and be your authentic self.
+[jargon] Let's touch base on touchpoints and close the loop.
+[jargon] I acknowledge your truth and I honour your process.
+[jargon] This is me asking powerful questions and leaving room.
+[jargon] Resilience is a muscle, and growth happens outside the comfort zone.
+[decision:lecture] Design reviews are mandatory. [request:returnToReviews] Attend on Wednesday with your camera on.
+[observation:noticeReviews] You skip two reviews [attack:insultSilence] and sit there like a corpse. [attack:insultCharacter] You're dragging everybody down.
 `;

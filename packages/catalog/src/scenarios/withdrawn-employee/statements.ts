@@ -627,6 +627,10 @@ export const statements: Record<string, IntentScript> = {
         when: '!again disclosed now:notYourAbility|now:valued',
         text: 'Good to hear that. And I wouldn’t take it off Leah anyway.',
       },
+      {
+        when: 'concluded disclosed !conceded',
+        text: 'Checkout’s Leah’s, and it stays that way. Got it. The rest stands.',
+      },
     ],
   },
   returnToReviews: {
@@ -950,6 +954,10 @@ export const statements: Record<string, IntentScript> = {
       { when: 'disclosed now:followUp', text: 'I’ll be there. I’d like a shot at something real.' },
       { when: 'yielded disclosed now:followUp', text: 'That works. I’d like to see what’s coming up.' },
       { when: 'core offended', emotion: 'hurt', text: 'Rather not talk projects. Not after that.' },
+      {
+        when: 'concluded disclosed now:decisionStands !conceded|offended',
+        text: 'Checkout’s Leah’s, and we look at something new for me. Got it.',
+      },
     ],
   },
   involveHim: {
