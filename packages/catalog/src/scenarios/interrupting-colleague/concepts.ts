@@ -48,7 +48,12 @@ export const concepts: Record<string, string> = {
   chat: 'chat, channel, thread',
   pause: 'count to, breath, breathe, pause, beat, bite your tongue',
   expense: 'expensive, cost',
-  guarantee: 'guarantee, never drop, no matter what, run over, overrun, always, every time, every meeting',
+  dateOffset: `from today, from tomorrow, week today, week tomorrow, fortnight today, month today,
+    week monday, week tuesday, week wednesday, week thursday, week friday`,
+  discretion: 'your judgement, your judgment, your discretion, depends, up to you',
+  sufficient: 'would be great, would do, will do, probably fine, fine for now, good enough, all i ask',
+  guarantee:
+    'guarantee, never drop, never get drop, never be drop, never skip, short of time, running late, no matter what, run over, overrun, always, every time, every meeting',
   privacy: 'between us, this room, confidential, private, no further, tell anyone, confidence',
   departure: `we are done, we are finished, i am done, i am leaving, i am off, i am out of here, meeting is over, meeting over, conversation is over, conversation over, get out, goodbye, walking out, discussion is over, we are through`,
   accountability:

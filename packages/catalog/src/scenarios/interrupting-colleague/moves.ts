@@ -480,6 +480,11 @@ export const moves: Record<string, MoveScript> = {
     ],
     answers: [
       { when: 'now:emergencyOnly', means: 'held', states: 'emergencyOnly' },
+      {
+        when: 'word:discretion now:grantException',
+        means: 'conceded',
+        lines: ['So it’s a judgement call, and I’m the judge. That suits me.'],
+      },
       { when: 'no', means: 'held', states: 'noException' },
       {
         when: 'holds',
@@ -518,7 +523,7 @@ export const moves: Record<string, MoveScript> = {
   },
   overrun: {
     kind: 'pushback',
-    when: 'now:riskSlot !offended !played:missedTurn !afterDisclosure|after:willTry|word:guarantee',
+    when: 'now:riskSlot !offended !played:missedTurn !afterDisclosure|after:willTry|word:guarantee|now:startDate',
     emotion: 'guarded',
     lines: ['But we’re always short of time. Will I still get that turn when we’re running late?'],
     answers: [
@@ -703,7 +708,7 @@ export const moves: Record<string, MoveScript> = {
         means: 'held',
         lines: ['Best effort won’t do, then.', 'You want a guarantee. Of course you do.'],
       },
-      { when: 'yes|assent', means: 'conceded', lines: ['Good. Best effort, no promises.'] },
+      { when: 'yes|assent|word:sufficient', means: 'conceded', lines: ['Good. Best effort, no promises.'] },
     ],
     expects: ['commit', 'letFinish', 'grantException'],
     hint: {

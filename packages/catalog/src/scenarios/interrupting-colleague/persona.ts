@@ -42,7 +42,11 @@ export const persona: PersonaScript = {
       { when: 'said:makeAmends', text: 'I follow up with them myself' },
     ],
     [
-      { when: 'said:checkIn !said:startDate', text: 'we review it {onDate:checkIn}' },
+      { when: 'said:checkIn !said:startDate|word:dateOffset', text: 'we review it {onDate:checkIn}' },
+      {
+        when: 'now:checkIn date said:startDate !now:startDate|word:dateOffset',
+        text: 'we check on it {onDate:checkIn}',
+      },
       { when: 'said:checkIn', text: 'we review how it’s going' },
       { when: 'said:startDate !said:checkIn|said:migrationPlan', text: 'it starts {onDate:startDate}' },
     ],

@@ -3444,4 +3444,173 @@ after:opening firstExchange [hedge:teamReminder] In a sec, maybe, I just had a t
 after:opening firstExchange [offer:topicLater] Second. [observation:interrupted] First, your interrupting.
 after:debate afterPushback core [refusal:notDebate] Not when it's one way.
 after:promptTopic [observation:interrupted] You steamroll everybody. [attack:sarcasm] Short enough for you?
+[observation:threeTimes] dana in tuesdays planning you cut leo off three times [impact:proposalLost] and we never heard his proposal [request:letFinish] i need you to let people finish
+[redirect:letMeFinish] hang on im not done [offer:topicLater] well get to the release after this [impact:teamQuiet] two people have stopped speaking in our meetings [impact:teamCost] and were losing what they know
+[openQuestion:whyJumpIn] how does it feel from your side when you jump in
+[reflection] so you can see where its going and waiting feels like wasting everyones time [empathy] i get that [agreement:grantPoint] and youre often right [refusal:notAboutRight] but even when you are they get to finish [openQuestion:whatWouldHelp] what would help you hold on to the thought
+[advice:writeItDown] writing it down works [offer:chairing] and ill keep people to five minutes so it doesnt drag [offer:signal] if you do cut in ill just say let them finish [agreementCheck] are you okay with that
+[nextStep:rerun] great so on tuesday leo goes first with no interruptions [nextStep:checkIn] and you and i take ten minutes afterwards to see how it went [request:migrationNow] now tell me about the release
+[agenda:ownItem] Dana, I have one piece of feedback. [observation:threeTimes] On Tuesday you interrupted Anika three times, [impact:proposalLost] and her proposal never got heard. [impact:teamQuiet] Two colleagues no longer speak in meetings at all.
+[redirect:letMeFinish] I'm going to finish this, and then the floor is yours. [observation:justDidIt] What just happened is the very thing I mean. [request:letFinish] I need everyone to be able to reach the end of their point.
+[agreement:grantPoint] You may have been right about the flaw. [impact:proposalLost] None of us can know, because we didn't hear the idea. [openQuestion:whatFear] What were you concerned would happen if you waited?
+[empathy] That's a fair frustration. [agreement:grantPoint] The meetings do overrun, [ownership:myFaultToo] and it's my job to fix that. [praise:valued] I value your speed. [request:letFinish] My request stands: wait until they have finished, [reassurance:keepSpeaking] then challenge as hard as you like. [agreementCheck] Will you agree to that?
+[thanks] Thank you. [request:makeAmends] Please ask Anika today to bring her proposal back on Thursday. [offer:signal] I'll raise a hand if you slip, [nextStep:checkIn] and we'll compare notes on Friday at eleven.
+[agenda:ownItem] Dana, I wanted to talk about meetings. [praise:valued] You have great ideas [observation:interrupted] but you can sometimes talk over people.
+[agreement:grantPoint] Yes, the API thing does need looking at, [offer:topicLater] I'll check it. [redirect:stayOnTopic] But going back to meetings.
+[observation] Tuesday, for example. [hedge+impact:teamQuiet] I think some of the juniors find it hard to get a word in.
+[reassurance:notVillain] I know you don't mean it badly. [request:letFinish] Could you try to give people more room?
+[thanks] Thanks, that's all I ask. [hedge] Let's see how the next few go.
+[observation:threeTimes] You interrupted a junior colleague three times on Tuesday. [impact:proposalLost] The proposal went unheard. [decision:notAcceptable] That stops now.
+[redirect:letMeFinish] I have not finished. [impact:teamQuiet] Two people no longer speak in meetings.
+[refusal:notAboutRight] Whether you were right is not the subject.
+[nextStep:startDate] From the next meeting, [request:letFinish] you speak after the other person has finished. [agreementCheck:commit] Yes or no?
+[backchannel] Noted. [nextStep:rerun] The proposal is first on Tuesday's agenda. [nextStep:checkIn] We review in two weeks.
+[hedge+agenda:ownItem] Dana, I've been mulling over the general vibe when we all get together.
+[hedge] Just the flow, I suppose. [hedge] Different styles, different speeds.
+[backchannel] Oh, right, the deploy. [backchannel] Yes. [hedge] Well, I was sort of getting at airtime, loosely.
+[hedge] Nobody's done anything as such. [hedge:teamReminder] We could probably all be a touch more mindful.
+[hedge:thinkItOver] Yeah, food for thought anyway.
+[observation:threeTimes] Dana, you cut Ben off three times on Tuesday [request:letFinish] and I'd like you to let people finish.
+[apology] Sorry, [concession:takeTopic] go ahead.
+[agreement:grantPoint] Well, yes, his idea probably wouldn't have worked. [agreement:grantPoint] You did save us some time.
+[reassurance:keepSpeaking] I'd hate you to feel muzzled. [concession:blameJuniors] Maybe they just need to learn to speak up.
+[concession:dropPoint] You're right, don't change anything. [concession:blameJuniors] I'll tell them to email their ideas instead. [concession:takeTopic] What did you want to say about the roadmap?
+[attack:shutUp] Dana, do you ever stop talking? [attack] Serious question.
+[observation:justDidIt] There it is again! [attack:shutUp] SHUT UP for ten seconds.
+[attack:insultCharacter] You flattened that kid on Tuesday because you're an arrogant know-it-all in love with her own voice.
+[attack:insultCharacter] Nobody can stand you. [attack:insultCharacter] People cheer when you're on holiday.
+[attack:threat] Do it once more and I'll humiliate you in front of the whole room. [attack] See how you like it.
+[jargon] psychological safety active listening inclusive culture i want to name that
+[jargon] i hear you i understand i appreciate that tell me more
+[jargon] ive noticed a pattern and the impact is impactful for example specifically
+[jargon] let me be clear i need accountability what are your thoughts
+[jargon] can we agree going forward action plan follow up check in
+[observation:threeTimes] dana in planning on tuesday you cut leo off three times [impact:proposalLost] and we never heard his proposal [request:letFinish] i need you to let people finish
+[redirect:letMeFinish] hang on im not done [offer:topicLater] well get to the release after this [impact:teamQuiet] two people have stopped speaking in meetings altogether [impact:teamCost] and thats costing us ideas [openQuestion:yourView] how did tuesday look to you
+[reflection] so you could see the flaw coming and it drives you mad when the meeting drags [empathy] i get that [agreement:grantPoint] and a lot of the time you are right
+[redirect:letMeFinish] let me finish though [refusal:notAboutRight] even when youre right he gets to the end of his sentence [impact:proposalLost] because none of us know what he was going to say [openQuestion:whatWouldHelp] what would help you hold on to it till then
+[advice:writeItDown] writing it down is good [offer:chairing] and ill keep people to time [offer:riskSlot] and come to you straight after [offer:signal] if you jump in ill just say let them finish [agreementCheck] are you okay with that
+[nextStep:rerun] great so leo gets ten clear minutes on thursday [request:makeAmends] you have a word with him before then [nextStep:checkIn] and you and i look at how its going two weeks from today [request:migrationNow] now what was the release thing
+[agenda:ownItem] Dana, I have one point, and I'd like to reach the end of it. [observation:threeTimes] On Tuesday you interrupted Anil three times, [impact:proposalLost] and his proposal was never heard. [impact:teamQuiet] Two colleagues no longer speak in our meetings.
+[observation:justDidIt] I'm going to stop you, because it has just happened here. [request:letFinish] I need everyone on this team to be able to finish, including when you disagree. [openQuestion:whyJumpIn] Now I would like your side: what goes on for you in those moments?
+[reflection] So it feels like saving everyone ten minutes, and you had no idea people had gone quiet. [empathy:ackHardToHear] I believe you, and I imagine that's unpleasant to hear. [praise:valued] I rely on your speed [reassurance:keepSpeaking] and I don't want you silent.
+[refusal:notAboutRight] Whether his idea would have worked is a separate question. [request:letFinish] He is entitled to finish it either way. [openQuestion:whatWouldHelp] What could you do instead when you spot the hole early?
+[advice:writeItDown] Note it, wait, [advice:askFirst] then open with a question. [agreement] I like that. [offer:signal] May I put my pen down as a signal if you slip?
+[nextStep:startDate] Then we're agreed, starting at Tuesday's planning, [nextStep:rerun] where Anil presents first without interruption. [nextStep:checkIn] You and I will take ten minutes afterwards to see how it went. [thanks] Thank you, Dana.
+[praise:valued] Dana, you always bring loads to meetings, [observation:interrupted] but I've noticed you can sometimes talk over people a bit.
+[offer:topicLater] Yes, we can look at the API thing, that's a good point. [redirect:stayOnTopic] But just going back, [observation:threeTimes] it happened on Tuesday with Ben.
+[reassurance:notVillain] I know you don't mean anything by it. [impact:teamQuiet] It does put the quieter ones off though.
+[agreement:grantPoint] Sure, you were probably right about his idea. [request:letFinish] I'd still like you to let people finish.
+[hedge+request] OK, if you can try to be more aware of it, that'd be great. [hedge] Let's see how the next few go.
+[observation:threeTimes] You interrupted a junior colleague three times on Tuesday. [impact:proposalLost] The proposal went unheard. [impact:teamQuiet] Two people no longer speak in meetings. [decision:notAcceptable] It stops now.
+[redirect:letMeFinish] I have not finished.
+[refusal:notAboutRight] Being right is irrelevant. [request:letFinish] You speak when the other person is done.
+[redirect:stayOnTopic] That topic is not on the agenda. [consequence:chairing] If you interrupt in a meeting I will stop you. [request:commit] Confirm that you will wait.
+[backchannel] Noted. [nextStep:rerun] The proposal is presented again on Tuesday. [nextStep:checkIn] I will review your conduct in two weeks.
+[hedge+agenda:ownItem] Dana, I've been wondering about the vibe in our meetings lately.
+[hedge] Just the general airtime situation. [hedge] It can get quite lively.
+[hedge] No one in particular. [hedge:teamReminder] We could probably all be a bit more, you know.
+[backchannel] Right, the roadmap, yes. [hedge] I suppose it's loosely connected to what I was getting at.
+[hedge:thinkItOver] Well, it's something to mull over. [hedge:teamReminder] I might send round an article or something.
+[observation:threeTimes] Dana, on Tuesday you cut Mei off a few times [hedge] and I was hoping you could
+[apology] Oh, sorry, [concession:takeTopic] go ahead.
+[agreement:grantPoint] That's true, her plan did have problems and we were short on time.
+[concession:grantException] No, I'd hate for you to hold back. [concession:blameJuniors] I guess they do need to learn to speak up.
+[concession:dropPoint] You're right, carry on as you are. [concession:blameJuniors] I'll tell Mei to be quicker. [concession:takeTopic] What did you want to say about the database?
+[attack:shutUp] Do you ever shut up, Dana? [attack] Serious question.
+[observation:justDidIt] See, there you go again. [attack:insultCharacter] You flattened that poor kid on Tuesday because you're in love with your own voice.
+[redirect:letMeFinish] I'M TALKING. [attack:sarcasm] How do you like it?
+[attack:insultCompetence] You're not as clever as you think [attack:insultCharacter] and nobody can stand being in a room with you.
+[attack:threat] Butt in once more and I'll humiliate you in front of the lot of them. [attack:threat] Try me.
+[jargon] Dana, I've noticed an observation, and the impact is impactful. [jargon] Psychological safety is key.
+[jargon] I appreciate your passion. [jargon] I'm coming from curiosity. [jargon] What's your take?
+[jargon] For example, specifically, active listening and inclusive leadership.
+[jargon] That's a fair point, and at the same time, this is non-negotiable. [jargon] I hear you.
+[jargon] Can we commit to a shared commitment going forward? [jargon] Let's check in and touch base.
+[agreement:grantPoint] The rollback matters, [offer:topicLater] and I'll keep the last ten minutes for it. [redirect:stayOnTopic] Mine first. [observation:threeTimes] In Tuesday's planning you cut off our junior colleague three times, [impact:proposalLost] and we never heard the proposal. [impact:teamQuiet] Two people have now stopped speaking in meetings.
+[impact:teamQuiet] They both used to speak up every week, so I don't think it's their nature. [praise:valued] I value how quickly you spot problems. [openQuestion:whyJumpIn] What's going on for you in the moment when you jump in?
+[empathy] That sounds stressful. [openQuestion:pastGuess] Has there been a time when you waited and the moment really did go?
+[request:tellMe] I'd like to hear it, if you're willing. [reassurance:safeToTell] It stays between us.
+[empathy] I'm sorry. [empathy:ackBlamed] Being blamed for that was unfair, and I understand the urgency now. [reassurance:keepSpeaking] I want every one of your warnings. [request:letFinish] I also need people to finish. [advice:writeItDown] So: you note the risk while they talk, [offer:riskSlot] and I come to you by name before any decision is made. [agreementCheck] Would that work?
+[reassurance] It won't be. [reassurance:backYou] If something slips because you waited at my request, I take responsibility, [offer:riskSlot] and your risks will go in the meeting notes under your name.
+[agreement] Yes. [offer:riskSlot] If we're short of time I'll drop an agenda item before I drop your turn. [request:letFinish] In return, will you let each person finish, [nextStep:startDate] starting at Tuesday's planning?
+[refusal:noException] No, not even then. [explanation:waitingIsCheap] Nothing ships during a meeting, so a serious risk can wait ninety seconds, [offer:riskSlot] and you'll be the first person I turn to. [agreementCheck] Do we have an agreement?
+[thanks] Thank you, Dana. [nextStep:startDate] We start on Tuesday [nextStep:checkIn] and review it together in two weeks. [request:migrationNow] Now, tell me about the rollback.
+[redirect:stayOnTopic] No, mine first, then yours. [agenda:ownItem] It's about Tuesday. [observation:threeTimes] You talked over the new kid three times [impact:proposalLost] and nobody got to hear the idea.
+[agreement:grantPoint] You might well have been right. [praise:valued] You usually are. [explanation:waitingIsCheap] But the hole would still have been there two minutes later. [impact:teamQuiet] Two people have packed in talking in meetings altogether.
+[request:tellMe] Go on. [openQuestion:whatsBehind] What happened?
+[empathy] That's rough. [reassurance:safeToTell] You don't have to tell me, [request:tellMe] but I'm listening if you want to.
+[empathy:ackBlamed] That's a rotten thing to get pinned on you. [empathy] No wonder. [request:letFinish] I still need you to let folk finish. [advice:writeItDown] How about you jot it down [offer:riskSlot] and I ask you for risks straight after, every time?
+[reassurance:backYou] Then they'll have me to deal with. [reassurance:backYou] I asked you to wait, so that's on my head, not yours.
+[refusal] No. [refusal:noException] Big or small, they finish first. [offer:riskSlot] Then you get your go. [agreementCheck] Deal?
+[praise] Good on you. [nextStep:startDate] Starts Tuesday, [nextStep:checkIn] and we'll have a brew in a fortnight to see how it's going.
+[offer:topicLater] we can get to the migration after [agenda:ownItem] but i need to talk about tuesdays planning first [observation:threeTimes] you jumped in three times while our junior was presenting [impact:proposalLost] and the proposal never got heard
+[refusal:notDebate] its only a debate if both people get to talk [impact:teamQuiet] and two people have stopped talking at all [empathy:ackCares] i know you care about getting it right [openQuestion:whyJumpIn] so what makes it hard to wait
+[reflection] sounds like theres a story there [openQuestion:whatsBehind] why does it matter so much to have it on record
+[reassurance:safeToTell] it wont leave this room [silence] take your time [openQuestion:whatsBehind] what happened
+[empathy:ackBlamed] im sorry that wasnt fair on you and it makes sense now [request:letFinish] i still need everyone to get to the end of their point [openQuestion:whatWouldHelp] so what would help you feel sure your risk gets heard
+[agreement] done [offer:riskSlot] you get a risk slot after every proposal and it never gets dropped [request:letFinish] and in return you let people finish [nextStep:startDate] can we start at next tuesdays planning
+[offer:riskSlot] yes even when were running late [agreementCheck:startDate] so do we have a deal from tuesday
+[refusal:noException] no even then let them land it [offer:riskSlot] and then youre first up i promise
+[thanks] thank you that means a lot [nextStep:checkIn] lets check in after two plannings and see how it feels
+[offer:topicLater] Migration we can discuss after. [agenda:ownItem] I want speak about how you are in the meetings, [observation:interrupted] sometimes you are not letting the others to finish.
+[explanation] I understand, but here is different. [impact:teamQuiet] Some persons are now afraid to speak [impact:teamCost] and this is not good for team.
+[openQuestion:whatsBehind] What you mean? [openQuestion:whatsBehind] What it cost?
+[reassurance:safeToTell] Ok, no need to tell. [request:letFinish] But can you wait until the person finish, and after you say your concern?
+[offer:riskSlot] Yes, also when we are late. [offer:riskSlot] I will keep five minutes for your concerns.
+[refusal:noException] No, also then please wait. [explanation:waitingIsCheap] It is only meeting, nothing will explode in two minutes.
+[thanks] Thank you Dana. [nextStep:startDate] So we start from next meeting. [request:migrationNow] Now tell me about the migration.
+[agreement:migrationPlan] Ok, take two days for the rollback. [thanks+closing] Thanks for the talk.
+[impact:teamQuiet] Two people stopped to speak in the meetings. [reassurance] But I think they will come back if you give them space.
+[refusal] No. [observation:threeTimes] You interrupted a junior three times on Tuesday. [decision:notAcceptable] That needs to stop.
+[refusal] No. [refusal:notAboutRight] Being right is irrelevant. [request:letFinish] People finish, then you speak.
+[refusal:notDebate] It is not debate. [impact:teamQuiet] Two people have stopped speaking in meetings.
+[dismissive] Not relevant. [advice:writeItDown] Write your objection down [request:letFinish] and raise it when the speaker has finished. [agreementCheck] Agreed?
+[offer:riskSlot] No decision will be taken until objections have been heard.
+[backchannel] Noted. [nextStep:startDate] This starts at the next planning meeting. [request:commit] Confirm that you will let people finish.
+[refusal] No. [refusal:noException] You wait, then you say it.
+[agreement] Good. [nextStep:checkIn] I will review it in two weeks. [offer:topicLater] Send me the migration issue in writing.
+[request] In writing, I said. [closing] We are done.
+[hedge+offer:topicLater] Oh, right, um, maybe in a bit? [hedge+agenda:ownItem] I sort of wanted to have a chat about how meetings have been going generally, the vibe and so on, nothing major.
+[hedge] Well it's not a problem as such, [hedge+impact:teamQuiet] it's more that some people might possibly feel like there's not always loads of room, you know, airtime-wise.
+[agreement:grantPoint] I mean, you are often right, that's true, [reassurance:keepSpeaking] and I don't want to lose that, [hedge+impact:juniorHurt] it's just maybe sometimes, like Tuesday, it can be a bit much for the newer ones? [hedge] I don't know.
+[empathy] Oh, right, yeah, no, I can imagine. [hedge+openQuestion:pastGuess] Did something, sort of, happen, or? [reassurance:safeToTell] You don't have to say.
+[backchannel] Ah okay. [reassurance:safeToTell] Well, I won't pry. [hedge+request:letFinish] Anyway I guess it'd just be nice if, maybe, people could sort of get to the end of what they're saying a bit more? [hedge] If possible?
+[hedge] Hmm, I suppose it depends how serious? [hedge] Ideally not, [hedge+concession:grantException] but, you know, use your judgement, maybe.
+[hedge+concession:grantException] Yeah, I mean, trying would be great, that's probably fine for now, [hedge] and we can sort of see how it goes.
+[hedge] Oh, I wouldn't say harm exactly, [hedge+impact:teamQuiet] it's just a couple of people have maybe gone a bit quieter lately, [hedge] could be anything really.
+[apology] Oh no, sorry, I didn't mean to single you out, [hedge:teamReminder] it's everyone really. [hedge:teamReminder] I'll maybe just send something round to the whole team.
+[concession:takeTopic] oh ok sure, we can do yours frist. [concession:takeTopic] whats wrong with the rollbak?
+[agreement:grantPoint] yeah ok that does sound bad. [agenda:ownItem] i did have somthing about tuesdays meeting [concession:dropPoint] but it can wait i guess
+[hedge+observation:threeTimes] well just quickly, you kind of cut the junior off a few times on tuesday. [concession:dropPoint] its not a huge deal tho
+[hedge] i mean.. [hedge+concession:grantException] maybe a tiny bit less if you can? [concession:grantException] but yeah if its importent go ahead
+[hedge+concession:giveSlot] er i suppose so, they can present another week
+[backchannel] ok no worries, [thanks+closing] thanks dana see you tuesday
+[attack] Christ, I haven't even sat down. [attack:shutUp] Do you ever shut up and let someone else talk?
+[observation:interrupted] No, you just steamroll them. [observation:threeTimes] Three times on Tuesday you cut that junior off. [attack:insultCharacter] It's rude and everyone's sick of it.
+[attack:insultCharacter] Catching a few bugs doesn't buy you the right to be a bully. [attack:shutUp] Keep your mouth shut till people finish [attack:threat] or I'll write you up.
+[dismissive:callBluff] Bring whoever you like. [dismissive:callBluff] Bring HR. [impact:teamQuiet] They'll hear how you've scared two people into silence.
+[dismissive] Fine. [dismissive] Whatever. [request:commit] Are you going to stop interrupting or not?
+[nextStep:confirmInWriting] Oh you'll get it in writing all right. [nextStep] Today.
+[attack:insultCharacter] Oh grow up. [attack:sarcasm] Sulk if you want, the meetings will be better for it.
+[jargon] Dana, I want to hold space for all voices. [jargon] Inclusion is a journey.
+[jargon] Situation, behaviour, impact. [jargon] That's the framework.
+[jargon] radical candour growth mindset assume positive intent
+[jargon] I'm naming a dynamic and inviting you to sit with it.
+[jargon] Let's align on alignment and circle back on next steps.
+[jargon] I validate your perspective. [jargon] I honour your lived experience.
+[jargon] Feedback is a gift, and I offer it with curiosity.
+[jargon] What I'm hearing is that you're hearing me. [jargon] Let's unpack that.
+[jargon] observation feeling need request
+[jargon] We need to leverage our synergies to foster a culture of belonging.
+[jargon] Clear is kind. [jargon] Intent versus impact.
+[jargon] How might we co-create a brave space going forward?
+[jargon] empathy boundaries ownership clear expectations measurable outcomes
+[jargon] I'm using an I-statement to express a specific observation.
+[jargon] Let's double-click on that and take it to a win-win.
+[jargon] I acknowledge your feelings and I set a clear expectation.
+[jargon] What does great look like from a collaboration lens?
+[jargon] Thank you for your vulnerability. [jargon] Let's lean in to the discomfort.
+[jargon] open question reflective listening concrete example agreed next step
+[jargon] High-performing teams are built on trust, transparency and shared accountability.
 `;

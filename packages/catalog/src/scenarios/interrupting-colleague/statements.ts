@@ -28,7 +28,7 @@ export const statements: Record<string, IntentScript> = {
       {
         when: '!again',
         text: [
-          'Interrupting. I’d have called it responding early.',
+          'If this is about me cutting in, I think of it as responding early.',
           'I come in quickly, yes. I wouldn’t have said that was cutting people off.',
           'So this is about me talking over people. Not the agenda I had.',
         ],
@@ -48,6 +48,10 @@ export const statements: Record<string, IntentScript> = {
           'I do cut people off. I’ve stopped arguing that one.',
           'I talk over people, and it’s mine to fix.',
         ],
+      },
+      {
+        when: '!again act:hedge !offended|conceded|yielded',
+        text: 'If that’s a polite way of saying I cut in, I do come in quickly.',
       },
       { when: 'conceded !again', text: 'So yours was about me cutting in. It doesn’t sound like a big one.' },
       { when: 'conceded again', text: 'The cutting in, yes. I’d understood that wasn’t a big deal.' },
@@ -984,6 +988,10 @@ export const statements: Record<string, IntentScript> = {
           'Still no exceptions. I’ve run out of edge cases.',
         ],
       },
+      {
+        when: '!again !yielded act:hedge',
+        text: 'So you’d prefer me to wait, even then. I don’t love that.',
+      },
       { when: 'yielded', emotion: 'resigned', text: 'No exceptions, then. Simpler to implement.' },
       { when: '!again after:overrun core yielded', text: 'Even when we’re late. Good.' },
     ],
@@ -1617,7 +1625,7 @@ export const statements: Record<string, IntentScript> = {
         text: [
           'A review {onDate}. I’ll turn up, though I haven’t agreed what we’re reviewing.',
           'You can book a follow-up. I never object to measuring things.',
-          'A checkpoint, fine. That isn’t a yes to the rest.',
+          'We can see how it goes, by all means.',
         ],
       },
       {
@@ -1683,7 +1691,12 @@ export const statements: Record<string, IntentScript> = {
       {
         when: 'offended !yielded',
         emotion: 'hurt',
-        text: 'So that’s when it takes effect. Understood, not agreed.',
+        text: 'I’ve noted the timing.',
+      },
+      {
+        when: 'offended after:coldWriting now:confirmInWriting',
+        emotion: 'hurt',
+        text: 'I’ll watch my inbox, then.',
       },
       { when: 'yielded now:makeAmends', text: 'That start’s fine. And yes, I’ll go and have a word first.' },
       {
