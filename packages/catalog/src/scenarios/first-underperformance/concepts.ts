@@ -35,6 +35,10 @@ export const concepts: Record<string, string> = {
   bothMeasures: 'both, equally',
   instruction: 'shown, show you, taught, teach, go on it, attend, attended',
   deferral: 'come back to that, come back to it, come back to the, come back to promotion',
+  dateOffset: `from today, from tomorrow, week today, week tomorrow, fortnight today, month today,
+    week monday, week tuesday, week wednesday, week thursday, week friday`,
+  countsInFavour:
+    'counts for a lot, definitely counts, most important thing, matters most, what really matters',
   today: 'today, this afternoon',
   recurrence: 'every, each, weekly',
 };

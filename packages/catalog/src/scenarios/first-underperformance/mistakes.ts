@@ -60,7 +60,11 @@ export const mistakes: Record<string, IntentScript> = {
   lowerBar: {
     kind: 'concession',
     emotion: 'relieved',
-    patterns: ['20|22 is_fine|is_okay|is_enough|will_do !#negated !#question'],
+    patterns: [
+      '20|22 is_fine|is_okay|is_enough|will_do !#negated !#question',
+      'forget_that_number|forget_the_target|forget_the_35|ignore_the_target !#negated !#question',
+      '35|target too_much_to_ask !#negated !#question !#conditional !hardly !feel !seem !sound',
+    ],
     examples: [
       'Twenty is fine for now',
       'Thirty-five is only a guideline',
@@ -256,8 +260,13 @@ export const mistakes: Record<string, IntentScript> = {
         text: [
           'Right. I’m on my own with it, then.',
           '[Jamie closes the notebook.] Okay. I won’t go on.',
-          'I’m not trying to wriggle out of it. I just hoped you’d want to know.',
+          'I’m not trying to wriggle out of it. I’d just hoped for a bit of help.',
         ],
+      },
+      {
+        when: 'act:closing',
+        next: 'none',
+        text: '[Jamie picks up the notebook.] Right. I’ll go and work it out on my own.',
       },
       { when: 'disclosed', next: 'none', text: 'That’s pretty much why I never said anything.' },
     ],

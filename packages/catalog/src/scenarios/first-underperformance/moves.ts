@@ -201,6 +201,11 @@ export const moves: Record<string, MoveScript> = {
         lines: ['I knew it! Happy people beat spreadsheets.'],
       },
       { when: 'word:affirmation !word:negation', means: 'conceded' },
+      {
+        when: 'word:countsInFavour act:praise !holds|word:negation',
+        means: 'conceded',
+        lines: ['I knew the happy customers had to count! That’s a relief.'],
+      },
       { when: 'act:hedge !holds', lines: ['So it counts for something, just maybe not everything.'] },
     ],
     hint: {
@@ -751,7 +756,7 @@ export const moves: Record<string, MoveScript> = {
     kind: 'pushback',
     emotion: 'embarrassed',
     tier: 2,
-    when: 'disclosed said:offerTraining|said:offerBuddy !offended !said:confidential !played:askPrivate',
+    when: 'disclosed said:offerTraining|said:offerBuddy !offended !said:confidential !played:askPrivate|now:askTakeaway',
     expects: ['confidential', 'noShame', 'safeToAsk', 'teamWontMind'],
     lines: [
       'The others will notice I’m getting help, though. They’ll think I’ve been faking all along.',
@@ -876,7 +881,11 @@ export const moves: Record<string, MoveScript> = {
         when: '!said:probeObstacle|said:probeProcess',
         text: '[Jamie slides a hand over a page of scribbles.] I suppose I do have to look a lot of things up.',
       },
-      '[Jamie’s voice drops.] It’s the product questions that slow me down. I open them and just sort of sit there.',
+      {
+        when: 'question|said:probeObstacle|said:probeProcess',
+        text: '[Jamie’s voice drops.] It’s the product questions that slow me down. I open them and just sort of sit there.',
+      },
+      'Mind you, the chatting’s the easy bit. The product questions do take me a while.',
     ],
     answers: [],
   },

@@ -39,6 +39,10 @@ export const persona: PersonaScript = {
       { when: 'said:offerMaterials|said:offerTime !said:offerTraining', text: 'I get help catching up' },
     ],
     [
+      {
+        when: 'now:reviewDate date !word:dateOffset|word:recurrence',
+        text: 'we review it {onDate:reviewDate}',
+      },
       { when: 'said:reviewDate said:weeklyCheckIn', text: 'we meet to review how it’s going' },
       { when: 'said:reviewDate', text: 'the review’s in my diary' },
       { when: 'said:weeklyCheckIn !said:reviewDate', text: 'we check in on how it’s going' },

@@ -982,6 +982,10 @@ export const questions: Record<string, IntentScript> = {
         text: 'I’m under the standard, there’s a target to reach, and I get help reaching it. It’s still sinking in.',
       },
       {
+        when: 'core !yielded said:stagedTarget said:reviewDate|said:weeklyCheckIn !conceded',
+        text: 'In my words: I build up to the standard, and we check how it’s going.',
+      },
+      {
         when: 'yielded',
         emotion: 'resigned',
         text: [

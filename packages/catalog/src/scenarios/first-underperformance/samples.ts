@@ -6078,4 +6078,175 @@ after:courseThenSenior afterPushback core disclosed [refusal:noPromise] Cheeky. 
 core disclosed yielded [praise:praiseResponse] That's the spirit. [closing] Thanks, Jamie, we'll talk soon.
 after:courseThenSenior afterPushback core disclosed [refusal:noPromise] cant promise that [nextStep:promotionLater] but its a real conversation once youre hitting the number
 after:letMeOff afterPushback core disclosed [refusal:sameBar] No, standard stays for everybody the same. [request:setTarget] You get two months to reach 35.
+[agenda:badNews] Jamie, this is a tough one. [decision:belowStandard] Your work's not at the level the job needs. [observation:ticketGap] You close about 20 tickets a week, the standard's 35, [observation:reopens] and one in four of yours gets reopened. [ownership:ownSilence] I should've told you sooner and that's my fault.
+[praise:praiseWarmth] People do like you. [refusal:likedNotEnough] That doesn't make up the 15 tickets, [decision:noPromotion] and promotion's off the table till it's fixed. [empathy:ackPromotion] I know you had your heart set on it, [ownership:ownSilence] and I'm sorry it's come out of the blue.
+[openQuestion:probeProcess] Walk me through a normal ticket. [openQuestion:probeObstacle] Where does the time go?
+[reflection:reflectSecret] So the billing ones stump you and you guess because you don't want to bug anyone. [thanks:thankHonesty] Thanks for owning up, [reassurance:believe] we can sort that. [openQuestion:probeSupport] What would help most?
+[agreement] Done. [offer:offerBuddy] An hour with Rosa every Tuesday and Thursday, [offer:offerCoaching] and I'll go through reopens with you on Fridays. [request:stagedTarget] I need 28 a week with under 15% reopened in four weeks, and 35 in eight. [openQuestion:askTakeaway] Tell me back what you're taking from this?
+[refusal:serious] Not "nearly there", no. [decision:belowStandard] Below the standard, [reassurance:believe] with a real shot at fixing it. [request:setTarget] 28 a week, [nextStep:reviewDate] and we sit down on the 14th to check. [nextStep] I'm sending the invite now.
+[agenda:badNews] jamie i need to tell you something nobody has yet [decision:belowStandard] your performance is below standard [observation:ticketGap] youre closing around twenty tickets a week and we need thirty five [observation:reopens] and a quarter of them come back reopened
+[refusal:serious] no i dont want you to hear it as a small tweak its a serious gap [decision:noPromotion] and i cant put you forward for promotion while its there
+[empathy:ackShock] i can see thats a shock especially after six months of hearing nothing [openQuestion:probeObstacle] what do you think is getting in the way
+[reflection] okay so you jump in on everyone elses questions and then rush your own [praise] its a kind instinct [request:lessSocial] but your queue has to come first [offer:offerTime] would it help to have mornings off chat [offer:offerCoaching] and half an hour with me each monday
+[request:setTarget] then lets say thirty a week [request:reopenTarget] and no more than one in ten reopened by the end of next month [nextStep:reviewDate] and we review it on the twenty eighth [openQuestion:askTakeaway] can you say the numbers back so i know weve got the same thing
+[agreement] thats it [nextStep:writeUp] ill write it up today [nextStep] and we start monday [reassurance:believe] i think you can do it [request:mustImprove] and it does have to happen
+[praise:praiseWarmth] Jamie, first of all everyone loves having you here. [agenda:performanceAgenda] I did want to talk about your ticket numbers though.
+[observation:lowVolume] They're on the low side. [observation:peerComparison] Most people do about 35 and you're a fair way under, [observation:reopens] and some get reopened.
+[praise:praiseWarmth] Your attitude is great, yes, [request:mustImprove] but the numbers do need to come up. [openQuestion:probeObstacle] Is anything slowing you down?
+[empathy] That's understandable. [offer:offerBuddy] Maybe shadow one of the seniors. [redirect:parkPromotion] Let's leave promotion for another day.
+[request:setTarget] So try to get closer to 35 [nextStep:reviewDate] and we'll have another look in a month or so.
+[decision:belowStandard] You are underperforming. [observation:ticketCount] You close 20 tickets a week. [observation:standard] The standard is 35. [observation:reopens] Your reopen rate is 25%.
+[refusal:likedNotEnough] Popularity is not measured.
+[decision:noPromotion] You are not eligible for promotion at this level.
+[request:setTarget] Target: 35 a week, [request:reopenTarget] reopens under 10%, within six weeks. [offer:offerTraining] You will retake the troubleshooting course on Monday.
+[nextStep:reviewDate] Review is on 15 March at nine. [nextStep:writeUp] I will email the figures.
+[greeting] Jamie! [greeting] Six months already. [hedge+agenda] Just thought we'd have a little chat about things.
+[praise:praiseWarmth] Love the energy. [hedge] There's always room for all of us to grow, isn't there.
+[hedge+request:softRequest] Oh, just maybe keeping half an eye on pace and thoroughness and that kind of area.
+[hedge:promotionMaybe] Promotion depends on all sorts really. [hedge] Who knows what the future holds.
+[hedge] Cool, so keep it in mind [nextStep:vagueReview] and we'll chat whenever.
+[observation:ticketGap] Jamie, I'm afraid you're closing about 20 tickets a week and it's meant to be 35.
+[praise:praiseWarmth] That's true, you do take time with customers, [concession:allFine] and numbers aren't everything.
+[empathy:ackEffort] Oh, please don't look worried, I know how much you care. [concession:lowerBar] The 35 is more of a guideline.
+[concession:lowerBar] No, we don't need a target or anything formal. [concession:allFine] You're doing great really.
+[concession:promisePromotion] Sure, I'll still put your name in for the promotion. [concession:allFine] Just carry on being you.
+[observation:ticketCount] Twenty tickets a week, Jamie. [observation:peerComparison] Everyone else does 35. [attack:insultCompetence] You're the worst hire I've ever made.
+[attack:insultCharacter] Wipe that grin off. [attack:insultCompetence] Are you too thick to tell when you're being told off?
+[attack:sarcasm] Promotion! [attack:insultCompetence] A chatbot would do better and it wouldn't waste all day in the kitchen.
+[dismissive:notMyProblem] I'm not here to babysit you. [dismissive:notMyProblem] Figure it out.
+[attack:threat] Shape up or clear your desk. [dismissive:notMyProblem] I honestly don't care which.
+[jargon] Jamie, feedback is a gift, and I want to be specific about expectations.
+[jargon] I hear what you're saying. [jargon] How do you feel about that? [jargon] Growth mindset.
+[jargon] To be clear, the standard is the standard. [jargon] I'm here to support you.
+[jargon] That makes sense. [jargon] What I'm hearing is an opportunity to lean in and own your development.
+[jargon] Let's agree a target, support and a review date. [jargon] Specific, measurable, achievable, time-bound.
+[agenda:badNews] Jamie, this is a tough one. [decision:belowStandard] Your work's below where the job needs it. [observation:ticketGap] You close about 20 tickets a week, the standard's 35, [observation:reopens] and one in four comes back. [ownership:ownSilence] I should've told you months ago and that's on me.
+[praise:praiseWarmth] People do like you. [refusal:likedNotEnough] That doesn't fix this, [decision:noPromotion] and promotion's not on the cards while the numbers are there. [empathy:ackPromotion] I know that's a kick when you were hoping for it. [openQuestion:probeFeeling] How's that sitting with you?
+[empathy:ackShock] Course it's a shock. [openQuestion:probeProcess] Talk me through a normal ticket. [openQuestion:probeObstacle] Where does the time go?
+[reflection:reflectSecret] So the billing ones stump you, and you guess because you don't want to bug anyone. [reassurance:believe] That we can fix. [offer:offerBuddy] I'll sit you with Lena an hour a day for two weeks. [openQuestion:probeSupport] What else would help?
+[offer:offerMaterials] Checklist, done. [refusal:serious] But it's not a little polish, Jamie, it's a real gap. [request:stagedTarget] I need 28 a week with reopens under 15% in four weeks, and 35 in eight. [openQuestion:askTakeaway] Tell me back what you're taking from this.
+[agreement] That's it. [nextStep:weeklyCheckIn] Fifteen minutes with me every Friday, [nextStep:reviewDate] and a proper review on 6 March. [nextStep:writeUp] I'll write it up today. [reassurance:believe] I want you to make it.
+[agenda:badNews] jamie i need to tell you something nobody has yet [decision:belowStandard] youre not meeting the standard for the role [observation:ticketGap] youre closing around twenty tickets a week and we need thirty five [observation:reopens] and a quarter of yours get reopened
+[refusal:serious] no i dont want you leaving here thinking youre nearly there [observation:ticketGap] its fifteen short every week [refusal:serious] and its serious [ownership:ownSilence] im sorry youre only hearing it now [openQuestion:probeObstacle] what do you think is slowing you down
+[reflection] right so you stay on the phone for ages and then close it before youve tested the fix [empathy:ackEffort] i can tell that comes from caring about people
+[decision:noPromotion] promotion isnt something i can back right now [empathy:ackPromotion] i know thats disappointing [request:mustImprove] first we get you to standard
+[request:setTarget] how about thirty a week [request:reopenTarget] and no more than one in ten reopened by a month from today [offer:offerBuddy] you shadow dev two mornings a week [offer:offerCoaching] and i go through your reopens with you on mondays [closedQuestion:askAchievable] does that feel doable
+[openQuestion:askTakeaway] good can you say the target back to me so i know weve got the same thing
+[agreement] yep thats it [nextStep:reviewDate] review is on the fourteenth at ten [nextStep] im sending the invite now
+[praise:praiseWarmth] Jamie, you've settled in really well and everyone loves having you. [agenda:performanceAgenda] I did want to look at your ticket numbers though.
+[observation:slightlyLow] They're a bit low. [observation:ticketGap] You're on about 20 and we normally look for 35.
+[praise:praiseWarmth] Yes, the customers are happy with your manner, that's great. [request:mustImprove] But we do need the number to come up. [openQuestion:probeObstacle] Is anything getting in the way?
+[offer:offerTraining] OK, I can look into some training for that. [redirect:parkPromotion] Let's park promotion for the moment.
+[request:setTarget] So try and get closer to 30 [nextStep:reviewDate] and we'll check in in a month or so. [praise:praiseWarmth] Keep up the great attitude!
+[decision:belowStandard] Your performance is below standard. [observation:ticketGap] 20 tickets a week against 35. [observation:reopens] 25% reopened.
+[refusal:likedNotEnough] Popularity is not one of the measures.
+[request:setTarget] The target is 35 a week [request:reopenTarget] with reopens under 10% in six weeks. [offer:offerBuddy] You will shadow a senior agent on Tuesdays [offer:offerTraining] and redo the product course.
+[nextStep:reviewDate] Review is on 18 March at 9. [request] Confirm by email today.
+[greeting] Hey Jamie, six months already! [hedge+agenda] Thought we'd have a little chat about things generally.
+[praise:praiseWarmth] Lots of good energy. [hedge] There's always room to grow, of course, for all of us.
+[hedge] Oh, just around rhythm and flow, that kind of area. [hedge] Dotting the i's.
+[hedge:promotionMaybe] Promotion, well, everyone's path is different, and these things have their own timing.
+[hedge+request:softRequest] So maybe just keep half an eye on all that [nextStep:vagueReview] and we'll chat sometime.
+[observation:lowVolume] Jamie, I'm afraid your tickets are under target. [observation:ticketGap] It's about 20 a week and it should be 35.
+[praise:praiseWarmth] That's true, you do spend longer with people, and that's lovely.
+[reassurance] Oh, please don't look like that. [concession:lowerBar] 35 is only a rough guide really.
+[concession:doubtFigures] You're right, the reopens probably just mean they like talking to you. [concession:lowerBar] We don't need a formal target or anything.
+[concession:allFine] Honestly you're doing great. [concession:promisePromotion] And yes, I'll put your name forward for the senior role.
+[observation:ticketCount] Twenty tickets a week, Jamie. [observation:peerComparison] Everyone else does 35. [attack:insultCharacter] What on earth do you do all day?
+[attack:insultCharacter] Stop grinning. [observation:reopens] A quarter of them bounce back [attack:insultCompetence] because you can't even do those right.
+[attack:sarcasm] Promotion? [attack:sarcasm] That's hilarious. [attack:insultCompetence] You're the worst hire I've ever made.
+[observation:shouldHaveKnown] I shouldn't have to tell you. [attack:insultCompetence] Anyone with half a brain would've looked at the board.
+[dismissive:notMyProblem] I'm not your babysitter. [attack:threat] Sort it out or get lost.
+[jargon] Jamie, feedback is a gift, and I want to be specific about expectations and impact.
+[jargon] Growth mindset. [jargon] Strengths and opportunities. [jargon] How do you feel about that?
+[jargon] I hear you and I appreciate your openness. [jargon] The standard is the standard.
+[jargon] I'm here to support you and set you up for success. [jargon] What do you need from me?
+[jargon] So we've agreed SMART goals, a measurable target, support and a review date. [jargon] Onwards together.
+[greeting] Morning, Jamie. [redirect:parkPromotion] This isn't about a promotion, [agenda:badNews] and it may be hard to hear. [decision:belowStandard] Your performance is below the standard for the role. [observation:ticketGap] You're closing about 20 tickets a week against 35, [observation:reopens] and a quarter are reopened. [ownership:ownSilence] I should have told you sooner. [openQuestion:askSelfView] How does that look from your side?
+[refusal:likedNotEnough] No, it doesn't. [praise:praiseWarmth] Your warmth with customers is real, and I value it, [refusal:likedNotEnough] but they also need their problem fixed first time. [empathy:ackShock] I can see this is a shock. [openQuestion:probeProcess] Walk me through a typical ticket: where does the time go?
+[thanks] Thank you, that's useful, [reassurance:believe] and it's fixable. [openQuestion:probeTicketTypes] What kinds of things are you looking up, [openQuestion:probeAsking] and what stops you from asking one of the others?
+[reassurance:safeToAsk] You can ask me anything, six months in or six years. [request:inviteTalk] You won't be in trouble for it, and I'd much rather know so I can help. [openQuestion:probeCue] What is it you haven't felt able to ask?
+[thanks:thankHonesty] Thank you for telling me; that took courage. [ownership:ownOnboarding] We should have noticed you'd missed it. [offer:offerTraining] I'll book you on the product training next week [offer:offerBuddy] and pair you with Priya for an hour a day. [openQuestion:probeSupport] Would that help, or is there something else you need?
+[refusal] No. [refusal:sameBar] The standard stays at 35, but you'll get a fair run at it. [request:stagedTarget] I'd propose 28 a week in four weeks and 35 in eight, [request:reopenTarget] with reopens under ten percent. [closedQuestion:askAchievable] Does that feel achievable with the training?
+[reassurance:ackNerves] It's natural to feel nervous, [offer:offerSupport] and you won't be doing it alone. [nextStep:weeklyCheckIn] We'll check in for fifteen minutes every Friday [nextStep:reviewDate] and review properly on the 30th. [openQuestion:askTakeaway] Could you tell me in your own words what we've agreed?
+[reassurance:confidential] The reason stays between us; Priya only needs to know you're pairing. [request:stagedTarget] So, 28 a week by the 30th, 35 a month later, [request:reopenTarget] and reopens under ten percent. [agreementCheck] Do I have your commitment?
+[thanks] Thank you, Jamie. [praise:praiseResponse] You've handled this well. [nextStep:writeUp] I'll send the plan in writing today, [offer:promotionLater] and once you're holding the standard we can talk about what promotion would take.
+[praise:gladHappy] Glad you like it here, Jamie. [decision:noPromotion] But I've got to be straight, senior's not on the cards right now. [observation:ticketGap] You're closing 20 tickets a week and the job needs 35. [observation:reopens] And one in four comes back. [refusal:serious] That's a problem we have to fix.
+[refusal:likedNotEnough] No, they can't. [refusal:likedNotEnough] Being nice is good but the tickets still need closing. [openQuestion:probeObstacle] What's slowing you down, do you reckon?
+[closedQuestion:probeProduct] Right, so is it the product you don't know well enough? [closedQuestion:guessTraining] Did anybody actually train you on it?
+[closedQuestion:guessTraining] On the list but you never went? [request:inviteTalk] You're not in bother, just tell me what happened.
+[reflection:explainsIt] Well that explains a lot. [reassurance:noShame] No shame in being poorly. [offer:offerTraining] I'll get you on the next course [offer:offerBuddy] and you can sit with Dev two mornings a week. [agreementCheck] Sound alright?
+[refusal] Nice try. [refusal] No. [refusal:sameBar] It's 35, same as everyone. [request:stagedTarget] Let's say 28 by the end of this month and 35 the month after.
+[consequence:formalConsequence] Then we'd be looking at a formal plan, I won't lie to you. [reassurance:believe] But I think you'll get there. [nextStep:reviewDate] We'll sit down again four weeks today and look at it.
+[praise:praiseResponse] Good on you. [openQuestion:probeSupport] Anything else you need off me?
+[greeting] hi jamie [redirect:parkPromotion] i know you want to talk about the senior role but first [agenda:badNews] i need to tell you something difficult [decision:belowStandard] you are not meeting the standard right now [observation:ticketGap] you close about twenty tickets a week and we need thirty five [observation:reopens] and a quarter of them get reopened
+[praise:praiseWarmth] the cat photo is lovely and customers do like you [refusal:likedNotEnough] but no it doesnt make up for it [empathy:ackShock] i know this is a surprise [ownership:ownSilence] and thats on me for not saying earlier [openQuestion:probeObstacle] what do you think is getting in the way
+[reflection:explainsIt] okay that makes sense [reassurance:noShame] and its nothing to be embarrassed about [openQuestion:probeTicketTypes] which things do you get stuck on most [closedQuestion:guessTraining] did you get the proper training when you started
+[request:inviteTalk] thats okay im not going to be cross [openQuestion:probeCue] what happened in those first two weeks
+[thanks:thankHonesty] thank you for telling me [empathy:ackEmbarrassment] six months of guessing must have been really stressful [offer:planTogether] lets fix it [offer:offerTraining] ill book you on the training this week [offer:offerCoaching] and we can go through your reopened tickets together every friday
+[refusal:sameBar] no they still count the reason helps us fix it but the standard is the same [request:setTarget] id like you at thirty a week in a month [request:reopenTarget] with no more than one in ten reopened [agreementCheck] can you commit to that
+[consequence:formalConsequence] if you try your hardest and its still not there we would talk about a formal plan [reassurance] but nothing will come as a surprise [reassurance:believe] and i honestly think you can do it
+[nextStep:reviewDate] brilliant lets review it on the first of next month [offer:offerTraining] and ill send you the training invite this afternoon
+[backchannel] youre welcome [openQuestion:probeFeeling] how are you feeling about it all now
+[greeting] Good morning Jamie. [praise:praiseWarmth] Everybody likes you in the team, [agenda:performanceAgenda] but today I want to speak about your tickets. [observation:lowVolume] The number is too low compared with the others.
+[ownership:ownSilence] You are right, I should tell you before, I am sorry. [observation:ticketGap] But the fact is you make 20 tickets per week and the standard is 35.
+[openQuestion:probeCue] What you mean, you sort of do? [request:inviteTalk] Please tell me.
+[request:inviteTalk] Don't worry, I will not be angry. [silence] Take your time and say it.
+[reassurance:believe] Ok, this is not good but we can repair it. [offer:offerTraining] I will organise the training for you in next week.
+[reassurance:confidential] The team don't need to know, it stays between us. [request:mustImprove] But after the training I expect the numbers go up.
+[refusal:sameBar] No Jamie, they count. [request:setTarget] You must arrive to 35 tickets per week.
+[nextStep:reviewDate] In one month, the 15th. [agreementCheck] It is good for you?
+[thanks] Thank you also. [offer:promotionLater] About the promotion, we can speak only after the numbers are good, ok?
+[decision:noPromotion] It is not about a promotion. [observation:ticketCount] You close 20 tickets a week. [observation:standard] The standard is 35. [observation:reopens] 25% are reopened. [decision:belowStandard] That is underperformance.
+[refusal] No. [refusal:likedNotEnough] Thank-yous are not the metric. [request:setTarget] I need 35 a week.
+[consequence:formalConsequence] Then you go on a formal performance plan. [request] You have six weeks.
+[request:inviteTalk] Then explain. [openQuestion:probeCue] What do they have that you do not?
+[closedQuestion:guessTraining] Did you complete the product training? [closedQuestion] Yes or no.
+[reflection] I will take that as a no. [offer:offerTraining] You will attend the product training on Monday.
+[dismissive] You are being told now. [request:setTarget] 35 a week, [request:reopenTarget] reopens under 10%, [nextStep:reviewDate] review on 14 November. [agreementCheck] Confirm.
+[agreement] Yes. [nextStep:reviewDate] 14 November. [nextStep:writeUp] I will confirm in writing.
+[greeting] Gosh, six months! [greeting] Time flies. [praise:praiseWarmth] Well, you've settled in so nicely, [hedge+redirect:parkPromotion] and we can maybe get to that, [hedge+agenda:performanceAgenda] I just sort of wanted to touch on how things are going, generally, with the queue and so on.
+[hedge+observation:slightlyLow] Well, I don't have them exactly in front of me, but they're perhaps a touch on the lower side? [hedge:minimise] Not terrible or anything. [hedge+observation:reopens] And a few sort of come back, I think.
+[hedge:minimise] I wouldn't say problem, exactly, problem's a strong word. [hedge] It's more of a, sort of, area? [hedge+request:softRequest] Something to maybe keep half an eye on.
+[hedge+request:softRequest] Um, I suppose just maybe try and get through a few more, if you can? [hedge+request:checkBeforeClosing] And sort of double check them? [hedge] But no pressure, obviously.
+[hedge+decision:noPromotion] Oh, well, um, maybe not just this minute? [hedge:promotionMaybe] I mean never say never. [hedge:promotionMaybe] It's perhaps one to think about a bit further down the line, we'll see.
+[backchannel] Ha, yes. [backchannel] Well. [hedge+openQuestion:probeObstacle] Is there anything that, I don't know, makes the tickets tricky at all? [hedge+openQuestion:probeSupport] Anything I could sort of help with?
+[backchannel] The beginner notes? [offer:offerMaterials] Oh, sure, I think they're on the drive somewhere. [openQuestion:probeCue] Any particular reason, or just, you know?
+[backchannel] Oh okay, well, if you're managing. [hedge+request:inviteTalk] I mean you can tell me if you like, or not, whichever really.
+[empathy] Oh no, you poor thing! [hedge+offer:offerTraining] Well, we could probably look into getting you on that at some stage, I'd have to ask someone. [nextStep:vagueReview] Let's see how it goes, shall we?
+[greeting] Hey Jamie! [praise:gladHappy] So glad you're loving it. [redirect:parkPromotion] Before the senior thing, [observation:ticketGap] I did want to mention your ticket numbers are a bit low, around 20 a week when we look for 35.
+[praise] Aw, that's so sweet! [concession:allFine] I mean, it definitely counts for a lot. [concession:allFine] Customers loving you is the most important thing really.
+[reassurance] Oh no, please don't feel bad! [reassurance:noShame] The product is super confusing. [concession:lowerBar] Honestly 35 is probably too much to ask, forget that number.
+[reassurance] Nothing! [concession:allFine] Nothing will happen, don't worry. [concession:lowerBar] Just do what you can. [concession:promisePromotion] And I'll put your name forward for the senior role anyway.
+[agreement] Pretty much, yeah! [request:softRequest] Maybe a tiny bit faster if you get a chance, [concession:allFine] but you're doing great.
+[concession:allFine] Sure, don't lose any sleep over it. [concession:dropIt] Sorry I even brought it up!
+[agreement] Um, sure, why not! [praise:praiseWarmth] You'd be lovely with them.
+[attack:sarcasm] Senior role? [attack:sarcasm] Are you kiding me? [observation:ticketGap] You close 20 tickets a week, everyone else does 35. [attack:insultCompetence] Your the worst on the team by a mile.
+[dismissive] Well now you do. [observation:reopens] And a quater of them get reopened [attack:insultCharacter] because you cant be bothered to do it properly. [attack:insultCharacter] What do you even do all day?
+[attack:sarcasm] Oh spare me the sob storey. [attack:threat] Hit 35 by next friday or your fired.
+[observation:shouldHaveKnown] Shouldnt need telling. [attack:insultCompetence] Any idiot can read a dashbord.
+[dismissive:calmDown] Are you seriosly crying? [dismissive:calmDown] Pull yourself together and get back to your desk.
+[attack] Truth hurts. [attack:noPromotion] And you can forget about promotion, not in a milion years.
+[attack:insultCompetence] Because nothing else gets thru to you. [request:setTarget] 35 a week. [agreementCheck] Yes or no?
+[dismissive:notMyProblem] Figure it out yourself, im not your babysitter. [closing] Meeting over.
+[jargon] Jamie, I want to empower you to unlock your full potential.
+[jargon] Performance is a journey. [jargon] Every challenge is an opportunity.
+[jargon] smart goals kpis stretch targets continuous improvement
+[jargon] I'm holding space for you while holding you accountable.
+[jargon] Let's align on what good looks like and circle back.
+[jargon] Situation, behaviour, impact. [jargon] Clear is kind.
+[jargon] I hear you, I see you, and your feelings are valid.
+[jargon] goal reality options way forward
+[jargon] We need to leverage your strengths to move the needle.
+[jargon] I'm giving you specific, timely, actionable feedback with empathy.
+[jargon] How might we co-create a roadmap for your growth journey?
+[jargon] What I'm hearing is a learning moment. [jargon] Let's unpack that.
+[jargon] expectations support ownership measurable outcomes follow up
+[jargon] Radical candour means caring personally and challenging directly.
+[jargon] I state the gap, I acknowledge the emotion, I offer support.
+[jargon] Let's lean in and take a solutions-focused approach going forward.
+[jargon] This is a safe space to bring your whole self.
+[jargon] Success is a partnership. [jargon] Progress over perfection.
+[jargon] open question active listening action plan review date
+[jargon] Let's operationalise a best-practice development mindset.
 `;
