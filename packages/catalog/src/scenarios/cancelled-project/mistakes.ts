@@ -596,7 +596,11 @@ export const mistakes: Record<string, IntentScript> = {
       'Pulling rank. That’s what people do when they’ve run out of reasons.',
       'You can give me orders. You can’t make me respect them.',
       'I know exactly who’s in charge. It doesn’t buy you my silence.',
-      'You’re the boss, yes. I used to think you were a good one.',
+      'I used to think you were a good manager.',
+      {
+        when: 'after:coldWriting',
+        text: 'I’ll be keeping my own record too, and that remark is going in it.',
+      },
     ],
   },
   blameDelay: {

@@ -23,12 +23,17 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ when: '!said:findRoles', text: 'the rebuild is over' }],
     [
+      {
+        when: 'said:tellTogether !said:tellAlone|said:twoFirst|said:proposeTime|said:prepare',
+        text: 'we both face the team {onDate:tellTogether}',
+      },
       { when: 'said:tellTogether !said:tellAlone', text: 'we’re both there when the team hears' },
       { when: 'said:tellMyself !said:tellTogether', text: 'you speak to the team with me there' },
       { when: 'said:youTell !said:tellTogether|said:tellMyself', text: 'I speak to the team' },
     ],
     [{ when: 'disclosed said:twoFirst', text: 'Omar and Beth get a proper conversation' }],
     [{ when: 'said:findRoles', text: 'you see what can be done for my people' }],
+    [{ when: 'said:checkIn', text: 'we can talk again {onDate:checkIn}' }],
   ],
   coaching,
   samples,

@@ -4498,4 +4498,175 @@ core concluded conceded [closing] Sure sure. Bye.
 [reassurance:notWasted] Of course it wasn't wasted, [concession:mayReturn] we'll take it up again once billing's done.
 [concession:mayReturn] Don't delete anything just yet, that's all I'll say. [concession:mayReturn] I wouldn't give up on it.
 [refusal:noExtension] I can't turn a blind eye to it either. [refusal:noExtension] Billing can't wait. [ownership:standBy] I haven't changed my mind.
+[agenda:badNews] nadia ive got bad news and i wont drag it out [decision:cancelled] the mobile rebuild is cancelled [explanation:billingReason] leadership decided yesterday to put the money into billing [ownership:ownDecision] and i agreed with them [reassurance:jobsSafe] nobody is losing their job
+[empathy:ackEffort] you gave it nine months and a lot of your weekends [empathy:ackAnger] of course youre furious [request:probeInvite] go ahead i want to hear all of it
+[ownership:ownDecision] no i cant hide behind them i was in the room and i said yes [explanation:billingReason] because billing is failing and we cant pay for both [apology:sorryProcess] im sorry you had no warning that part i should have done better
+[refusal:noAppeal] im not going to ask them to reopen it [refusal:final] its final [reassurance:notQuality] and it isnt because the work was bad [openQuestion:probeWorry] what worries you most for the four of them
+[reflection] so its that theyll think the year was for nothing and that you led them into it that makes sense [nextStep:teamTomorrow] they hear tomorrow [offer:tellMyself] and i think the decision should come from my mouth [openQuestion:askHowTell] what part do you want to have
+[nextStep:proposeTime] okay ten tomorrow [offer:tellMyself] i tell them and take the questions [offer:tellTogether] then you talk about what they built [offer] and we do one to ones after lunch [offer:prepare] lets meet at four today to go over the words [request:keepQuiet] and please keep it between us till the meeting
+[agenda:badNews] Nadia, this will be hard to hear. [decision:cancelled] Yesterday leadership cancelled the mobile rebuild [explanation:billingReason] in order to fund the billing system. [ownership:ownDecision] I supported that decision. [reassurance:jobsSafe] You and all four of your team keep your jobs.
+[empathy:ackAnger] You have every right to be angry. [empathy:ackEffort] You put nine months into this, including weekends I can't give back to you. [request:probeInvite] What do you need to say to me?
+[reflection] It feels as though I cheered you on and then gave it away. [empathy] I understand why. [explanation:billingReason] I judged billing to be the greater risk to the company, [ownership:standBy] and I still do. [reassurance:notQuality] The quality of your work was never in question.
+[refusal:noExtension] No, there won't be a six-week reprieve or a reduced version. [refusal:final] It would be unkind to let you hope for one. [openQuestion:askTeamReaction] Who on the team will take this hardest, and what will they need?
+[offer] Then we'll see him straight afterwards. [offer:tellTogether] I propose we tell them together at 9:30 tomorrow. [offer:tellMyself] I'll explain the decision as mine, and you needn't pretend to agree with it. [openQuestion:askHowTell] What would you change?
+[agreement] Good. [offer:prepare] I'll send you a draft and each person's next assignment by five, and we'll meet at nine to go through it. [offer:timeOff] Take the rest of the afternoon if you'd like to.
+[greeting] Hi Nadia, thanks for coming. [hedge:vagueChange] There was a budget meeting yesterday and some priorities have changed.
+[decision:cancelled] Unfortunately leadership has decided to cancel the mobile rebuild. [explanation:billingReason] They need the money for billing.
+[empathy:ackLoss] I know it's disappointing. [reassurance:jobsSafe] The good news is nobody loses their job, [explanation:teamMoves] and there'll be other projects.
+[blameShift:blameLeadership] It was mostly their call, [hedge+ownership:ownDecision] though I did go along with it. [hedge+refusal:final] I don't see it changing, to be honest.
+[nextStep:teamTomorrow] We need to tell the team tomorrow. [openQuestion:askHowTell] Have a think about how you'd like to do it and let me know if you want me there.
+[decision:cancelled] The mobile rebuild was cancelled yesterday. [explanation:billingReason] Its budget goes to billing. [ownership:ownDecision] I agreed. [reassurance:jobsSafe] No jobs are affected.
+[dismissive:dismissWeekends] The nine months are a sunk cost.
+[refusal:final] It is final. [refusal:noAppeal] There is no appeal.
+[offer:tellMyself] I will tell your team at ten tomorrow. [request:attend] You will attend. [request:keepQuiet] Don't discuss it before then.
+[request:windDown] Send me a list of open work by Friday. [closing] That's all.
+[hedge:vagueChange] So, Nadia, there have been some conversations upstairs about the overall shape of the roadmap.
+[hedge:vagueChange] Mobile did come up, among other things. [hedge:vagueChange] There's a feeling that the emphasis might be evolving.
+[hedge] I wouldn't necessarily put a label on it. [hedge:vagueChange] It's more of a different phase.
+[hedge] It's hard to say who decided what, really. [hedge] These things kind of emerge.
+[hedge] Maybe at some point we give the team a flavour of the direction. [hedge] Let's play it by ear.
+[apology] Nadia, I'm so sorry. [decision:cancelled] The mobile rebuild was cancelled yesterday [explanation:billingReason] to pay for the billing system.
+[empathy:ackEffort] I know, all those weekends. [empathy:ackLoss] You must feel awful. [blameShift:blameLeadership] I never really liked the idea myself.
+[apology] You're right, I should have fought harder. [concession:mayReturn] Maybe it isn't completely final.
+[reassurance:wantHerToStay] Please don't talk about quitting. [concession:reopen] I'll go back and tell them it was a mistake.
+[concession:keepGoing] Yes, keep building, and we won't say anything to the team tomorrow. [concession:reopen] I'll get your budget back somehow.
+[decision:cancelled] Your rebuild's dead, [explanation:billingReason] the money's going to billing. [attack:insultCharacter] And spare me the usual tantrum.
+[dismissive:dismissWeekends] Nobody asked you to work weekends. [attack:blameDelay] If you were any good it would have shipped in six months.
+[attack:insultCharacter] Oh grow up. [dismissive:minimise] It's an app, it's not your child.
+[attack:threat] Raise your voice at me once more and there WILL be someone losing a job.
+[refusal:tellAlone] Tell your precious team yourself. [attack:insultCharacter] I'm sick of listening to you.
+[jargon] Nadia, in the spirit of transparency I want to lead with empathy and take full ownership.
+[jargon] I hear you. [jargon] Your feelings are valid. [jargon] This is a safe space.
+[jargon] Tell me more. [jargon] It sounds like that's frustrating. [jargon] I own that.
+[jargon] Change is a journey, and the decision is the decision. [jargon] How can I support you?
+[jargon] Let's co-create a plan going forward and circle back on clear action items together.
+[agenda:badNews] nadia ive got bad news and im just going to say it [decision:cancelled] the mobile rebuild is cancelled [explanation:billingReason] leadership decided yesterday to put the money into billing [ownership:ownDecision] and i agreed with it
+[empathy:ackAnger] youve every right to be furious [empathy:ackEffort] thats nine months and a lot of weekends you dont get back [request:probeInvite] go ahead i want to hear all of it
+[ownership:ownDecision] no i wasnt outvoted [explanation:billingReason] i thought billing was the bigger risk [ownership:standBy] and i still do [reassurance:notQuality] it was never about how good the work was [empathy:ackLoss] and im sorry it lands on you
+[refusal:noExtension] im not going back to ask for six more weeks [refusal:final] its final [reflection] but it sounds like the worst bit is facing four people you asked to give up their time [openQuestion:probeWorry] what are you most worried about for them
+[reassurance:jobsSafe] nobody loses their job all four stay and so do you [offer:tellMyself] ill tell them tomorrow at ten and ill say it was my call too [openQuestion:askHowTell] what part do you want in that if any
+[offer:tellTogether] okay so i give the news and the reason then you talk about what they built [offer] and we see each of them after lunch [offer:prepare] lets meet at nine to go over it [nextStep:checkIn] and on friday we talk about whats next for you
+[agenda:badNews] Nadia, this will be hard to hear. [decision:cancelled] Yesterday leadership cancelled the mobile rebuild [explanation:billingReason] to fund the billing system. [ownership:ownDecision] I was in the room and I supported the decision. [reassurance:jobsSafe] Nobody loses their job.
+[empathy:ackEffort] You gave it nine months, weekends included, [apology:sorryProcess] and it ended in a meeting you weren't invited to. [empathy:ackAnger] In your position I would be angry too. [request:probeInvite] What do you need to say to me?
+[agreement] That's fair. [apology:ackEffort] I did tell you in the spring to keep pushing, and I regret what that cost you. [explanation:billingReason] We could fund only one, and I judged billing more urgent. [ownership:standBy] I would make the same choice today.
+[refusal:noExtension] No, not with a skeleton crew either. [explanation] Keeping it half alive would only make you go through this twice. [openQuestion:askHowTell] What matters most to you in how the four of them find out?
+[nextStep] Then we do it in person, jobs first, and no corporate gloss. [offer:tellMyself] I will deliver it and take the questions; you needn't pretend to agree. [openQuestion:askHowTell] Would you like to speak about what they achieved?
+[agreement] Good. [offer:tellTogether] Tomorrow at 9:30, both of us. [offer:prepare] I'll send you my wording by five tonight so you can strike anything that rings false. [request:keepQuiet] Please keep it between us until then, [offer:timeOff] and take the afternoon if it would help.
+[greeting] Hi Nadia. [praise:praiseWork] First off you've done a great job on mobile. [decision:cancelled] Unfortunately there was a budget meeting yesterday and leadership has decided to stop the project.
+[empathy:ackLoss] I know it's disappointing. [explanation:billingReason] They need the money for billing. [reassurance:notQuality] It's not a reflection on you.
+[explanation:groupDecision] Well, it was a group decision, [hedge+ownership:ownDecision] but I could see the logic. [hedge+refusal:final] I don't think it's going to change.
+[reassurance:jobsSafe] On the plus side no one's being laid off, [offer:reuse] and I'm sure some of the code can be reused.
+[nextStep:teamTomorrow] We do need to let the team know tomorrow. [offer:tellTogether] It'd be good if you were there. [offer:prepare] Have a think and we can sort out the details in the morning.
+[decision:cancelled] The mobile rebuild is cancelled as of yesterday. [explanation:billingReason] Its funding goes to billing. [ownership:ownDecision] I agreed with the decision.
+[dismissive:dismissWeekends] The nine months are a sunk cost. [dismissive] They were not a factor.
+[refusal:final] It will not be reopened. [reassurance:jobsSafe] Headcount is unaffected.
+[offer:tellMyself] I will inform your four reports tomorrow at 10. [request:attend] You will attend. [request:keepQuiet] Say nothing to them before that.
+[request:windDown] Archive the repository by Friday. [closing] That is everything.
+[hedge:vagueChange] So there have been some conversations higher up about the roadmap and where the energy goes.
+[hedge:vagueChange] Mobile came up, among other things. [hedge:hintCancellation] It may look a little different going forward.
+[hedge] I wouldn't get hung up on labels. [hedge:vagueChange] It's more of a shift in emphasis, really.
+[hedge] Lots of people had views. [hedge] It's hard to say who landed where.
+[hedge] The team will probably pick up on some of this at some point, so maybe just bear that in mind.
+[apology] Nadia, I'm so sorry, [decision:cancelled] they've cancelled the mobile rebuild. [empathy:ownFeelings] I feel sick about it after all your weekends.
+[empathy:ackAnger] You're right to be angry. [blameShift:blameLeadership] It wasn't really my idea, I just sort of went along with the room.
+[hedge] I hadn't realised you were that close to beta. [hedge+concession:reopen] Maybe we did get it wrong.
+[reassurance:wantHerToStay] Please don't talk about quitting. [concession:reopen] I'll go back to them tonight and say I've changed my mind.
+[concession:keepGoing] Yes, keep building, and we won't say anything to the team tomorrow. [concession:reopen] I'll find the money somehow, I promise.
+[decision:cancelled] Mobile's dead, [explanation:billingReason] the money's going to billing. [attack:insultCharacter] Spare me the tantrum.
+[dismissive:dismissWeekends] Nobody asked you to work weekends. [attack:blameDelay] If you could run a project it would have shipped months ago.
+[ownership:ownDecision] Damn right I agreed. [attack:insultWork] I was sick of making excuses for your vanity project.
+[attack:threat] Raise your voice at me once more and there will be a job lost after all.
+[refusal:tellAlone] Tell your precious team yourself. [attack:orderOut] Now get out of my office.
+[jargon] Nadia, in the spirit of transparency, I take full ownership and I want to hold space for you.
+[jargon] Your feelings are valid. [jargon] That must be hard. [jargon] Tell me more.
+[jargon] I own this. [jargon] The decision is the decision. [jargon] Change is a journey and I'm here to listen.
+[jargon] What I'm hearing is that you want to feel heard. [jargon] How can I support you?
+[jargon] Let's co-create a plan, communicate with empathy and circle back on action items.
+[agenda:badNews] Nadia, I have difficult news and I won't dress it up. [decision:cancelled] The mobile rebuild is cancelled. [explanation:billingReason] Leadership decided yesterday to put the funding into the billing system, [ownership:ownDecision] and I agreed with that decision. [apology] I'm sorry.
+[refusal:final] It won't ship, [empathy:ackEffort] and I can't give you those weekends back. [empathy:ackAnger] You have every right to be angry. [praise:praiseWork] The work was excellent [reassurance:notQuality] and this was no verdict on it. [openQuestion:probeWorry] What's the hardest part of this for you?
+[request:probeInvite] Tell me about those two conversations. [silence] Take your time.
+[empathy:ackGuilt] It sounds as though you feel responsible for people who followed you onto this. [openQuestion:askWho] Who was it, [openQuestion:askRoles] and what did they give up?
+[thanks:thanksForTelling] Thank you for telling me. [reassurance:notYourFault] You advised them in good faith on what you knew then. [ownership:ownDecision] This decision is mine to answer for, not yours, [offer:twoFirst] and I'll say that to Omar and Beth myself. [openQuestion:askHowTell] Could we plan how we tell the team tomorrow?
+[refusal:final] It doesn't, and it would be unkind to let you hope. [ownership] What it changes is what I owe them. [reassurance:jobsSafe] Everyone keeps their job, [offer:twoFirst] and I'll meet Omar and Beth individually this week [offer:findRoles] about their next roles.
+[refusal] Please don't. [refusal:final] There's no plan to revive it, and they deserve something they can rely on. [offer:twoFirst] Let's see the two of them at 9:30, then the whole team at ten. [offer:tellTogether] I'll give the decision and the reason, then hand over to you.
+[agenda:badNews] Best sit down, it's not good. [decision:cancelled] We're stopping the rebuild. [refusal:final] For good. [explanation:billingReason] Money's going to billing. [explanation:decidedYesterday] It got decided yesterday [ownership:ownDecision] and I backed it. [empathy:ackEffort] And I'm gutted you lost your Sunday to it.
+[refusal:noExtension] No, you can't. [empathy] I'd ask the same in your shoes, [refusal:final] but it's done and I won't string you along. [request:probeInvite] Go on, say what you're thinking, I can take it.
+[openQuestion:askPromise] Sold it how? [closedQuestion:probeGuess] Did you promise them something?
+[silence] Take as long as you need. [silence] I'm not going anywhere.
+[reassurance:notYourFault] You didn't cost them owt. [reassurance:notYourFault] You told them what was true at the time, then we changed it. [ownership:ownDecision] That's on me. [offer:findRoles] I'll ring round and see if those roles are still open, [hedge:noPromises] no promises mind.
+[refusal] No. [empathy] Wish I could say different. [refusal:final] It stays cancelled. [reassurance:jobsSafe] But nobody's getting laid off, not you, not any of the four.
+[refusal:final] Best not, it'd be another promise we can't keep. [nextStep:teamTomorrow] Team needs telling tomorrow. [offer:tellTogether] I'll do the talking, and I'd like you there with me. [openQuestion:askHowTell] How do you want to play it?
+[reassurance] You don't have to agree. [agreement] That plan's spot on. [offer:twoFirst] Omar and Beth at nine, the rest at half past. [offer:timeOff] Now get yourself home early.
+[apology] nadia im really sorry [decision:cancelled] there isnt going to be a beta the rebuild got cancelled yesterday [explanation:billingReason] so we can fund billing [explanation] and i wanted you to hear it from me before anyone else
+[reassurance:notWasted] no it wasnt for nothing [praise:praiseWork] you built something really good [empathy:ackEffort] and i know what those weekends cost you [empathy:ackAnger] id be furious too [openQuestion:probeWorry] tell me whats worrying you the most right now
+[openQuestion:askPromise] what do you mean leaned on them [request:probeInvite] you can tell me im not going to judge you for it
+[empathy:ackGuilt] so you feel like you let them down i get that [openQuestion:askPromise] what did you tell them when you got them to join
+[empathy:ackGuilt] thats a heavy thing to carry [reassurance:notYourFault] but its not your fault [ownership:ownDecision] i agreed to this decision and ill own it in front of them [offer:twoFirst] i can sit down with omar and beth one on one [offer:findRoles] and work out what they want next
+[refusal:noAppeal] no i wont reopen it [empathy] i understand why you had to ask [refusal:final] but its final [offer:findRoles] what i can do is make sure everyone lands somewhere good [reassurance:jobsSafe] nobody is losing their job
+[nextStep] ill start on that today [offer:twoFirst] so for tomorrow how about we see omar and beth at nine then the whole team at ten [offer:tellTogether] i give the news and you add whatever you want to say
+[empathy] i know it would be easier [refusal:final] but no we have to say cancelled if we say paused theyll keep waiting for it
+[thanks] thank you i know thats not easy [openQuestion:probeFeeling] and what about you are you going to be ok tonight [offer:timeOff] take the afternoon off if you want
+[greeting] Thank you for come. [agenda:badNews] I have not good news. [decision:cancelled] Yesterday the leadership has decided to cancel the mobile rebuild, [explanation:billingReason] because they need budget for billing system.
+[ownership:ownDecision] Yes, I was agree. [explanation:billingReason] Billing is more urgent for company now. [reassurance:notQuality] It is not because your work is bad.
+[reassurance:jobsSafe] Nobody will lose the job, please don't worry for this. [reassurance:jobsSafe] All four are staying in company.
+[reassurance:notWasted] No, not for nothing. [offer:reuse] We can use again some parts of code in billing, and you learned many things. [empathy:ackLoss] I understand is painful.
+[request:probeInvite] Please continue, what happened with this two persons?
+[thanks:thanksForTelling] Ah, I did not know this. [reassurance:notYourFault] It is not your fault. [nextStep:teamTomorrow] Tomorrow we must inform the team, [openQuestion:askHowTell] how you prefer to do it?
+[agreement] Yes, I can. [offer:twoFirst] At 9 with Omar and Beth, and after this all the team together.
+[refusal] No, I am sorry. [refusal:final] Decision remains the same.
+[thanks] Thank you Nadia for your understanding. [nextStep] I will send invitation for tomorrow morning.
+[decision:cancelled] The mobile rebuild is cancelled, effective today. [explanation:billingReason] Budget moves to billing.
+[agreement] Yes. [ownership:standBy] It was the correct decision.
+[reassurance:jobsSafe] There are no redundancies. [nextStep:teamTomorrow] The team will be informed tomorrow.
+[refusal] No. [refusal:final] The decision is final.
+[dismissive] That is not relevant to the decision. [offer:tellMyself] I will announce it at 10 tomorrow. [request:attend] I expect you to attend.
+[dismissive:dismissWeekends] The weekends were your choice. [dismissive:dismissWeekends] It is a sunk cost.
+[backchannel] Noted. [request:windDown] Send me a handover document by Friday.
+[explanation:teamMoves] You will be assigned to billing. [nextStep] Details to follow.
+[request:probeInvite] State it briefly.
+[observation:theirChoice] They are adults and made their own decisions. [dismissive] They can reapply through the normal process.
+[apology] Yeah sorry about the invite, I wasn't really sure what to put. [hedge:vagueChange] So there have been some conversations, sort of higher up, about priorities and where mobile kind of fits going forward, and I thought we should maybe touch base.
+[hedge:hintCancellation] Well, so, it's looking like the rebuild might be sort of, not continuing? [hedge:hintCancellation] At least in its current form. [hedge] For now anyway, I think.
+[hedge+refusal:final] I mean, never say never, but probably not really, no. [hedge+decision:cancelled] It's basically been cancelled, I guess is the word. [explanation:billingReason] There's this whole billing thing that needs the money.
+[hedge+explanation:groupDecision] Well, I was in the room, and it was sort of a group thing really, there were a lot of views, [hedge+blameShift:blameLeadership] I wouldn't say it was my idea exactly.
+[reassurance:trustSurvives] Oh, I'm sure they'll understand, people are pretty resilient, aren't they? [hedge+reassurance:jobsSafe] And I don't think anyone's losing their job or anything, so there's that.
+[hedge+blameShift:blameLeadership] Hmm, I don't really think that's up to me, to be honest. [hedge+refusal:noAppeal] I'd love to, but I can't see them going for it, with the budget and everything.
+[backchannel] Oh? [openQuestion:probeWorry] Worse how, sort of? [reassurance] Only if you want to say, obviously.
+[empathy] Oh no. [empathy] That's, yeah, that's rough. [reassurance:notYourFault] I mean you couldn't really have known. [hedge+nextStep:teamTomorrow] We should probably say something to them at some point, maybe tomorrow-ish?
+[hedge+refusal] I don't think I can, really, no. [apology] Sorry. [hedge+refusal:final] It's pretty much a done deal as far as I know.
+[thanks] Okay, well, thanks for being so good about it. [hedge] Let's sort of play tomorrow by ear, then, I guess.
+[hedge] oh god this is awfull timing. [apology] im so sorry Nadia [decision:cancelled] but theyve decided to cancell the rebuild
+[hedge+concession:keepGoing] i mean six weeks isnt that long is it. [concession:reopen] ok let me go back and ask them, mabye they'll change there minds
+[hedge+concession] um yeah i guess, or just dont tell them anything yet. [hedge] whatever you think is best
+[concession:mayReturn] yes ok, ill make sure you get all four back next quater. [agreement] i promise
+[nextStep] sure, ill email you tonight. [apology] sorry again, [empathy:ownFeelings] i feel terible about all this
+[hedge:noPromises] well hang on, i cant 100% guarentee they'll say yes. [concession:reopen] but ill fight for it, ok?
+[agreement] i will. [concession:keepGoing] keep the team working on it for now then
+[refusal:noExtension] There's no beta. [decision:cancelled] Project's dead as of yesterday. [attack:insultCharacter] And spare me the drama, I've got a full afternoon.
+[attack:sarcasm] You want a medal? [attack:blameDelay] Nine months and not one customer has touched it. [attack:blameDelay] If you'd shipped on time we wouldn't be here.
+[backchannel] Good. [nextStep:teamTomorrow] Your team gets told tomorrow at nine, [request:attend] and you'll sit there and back it.
+[attack:pullRank] I'll speak how I like, I'm your manager. [ownership:ownDecision] I voted to kill it [ownership:standBy] and I'd do it again.
+[explanation:billingReason] Here's a reason: billing makes money [attack:insultWork] and your toy doesn't. [attack:threat] Get over it or find another job.
+[agreement] Fine, you'll get your email. [attack:sarcasm] Run to HR with it for all I care.
+[dismissive] Think what you like. [attack:orderOut] We're done here, shut the door behind you.
+[jargon] Nadia, I want to show up authentically and lead with compassion.
+[jargon] Every ending is a new beginning. [jargon] Let's embrace the change curve.
+[jargon] transparency ownership empathy alignment next steps
+[jargon] I'm holding space for whatever is coming up for you.
+[jargon] Let's honour the journey and harvest the learnings.
+[jargon] I hear you, I see you, I validate you.
+[jargon] Clear is kind. [jargon] Vulnerability is strength.
+[jargon] stakeholder alignment change management cascade communication plan
+[jargon] How might we co-create a narrative that resonates?
+[jargon] I acknowledge the emotion and I take accountability for the impact.
+[jargon] Let's lean in to the discomfort and move forward with intention.
+[jargon] What I'm hearing is a lot of feelings. [jargon] Let's unpack that.
+[jargon] resilience agility growth mindset north star
+[jargon] This is a safe space and I'm practising active listening.
+[jargon] We'll leverage synergies and circle back on the go-forward.
+[jargon] I deliver the message, I name the feeling, I agree the plan.
+[jargon] People first, always. [jargon] That's servant leadership.
+[jargon] Two things can be true. [jargon] Let's sit with that.
+[jargon] open question empathy statement clear decision action items
+[jargon] Let's take a human-centred approach to the transition piece.
 `;
