@@ -352,7 +352,8 @@ export const moves: Record<string, MoveScript> = {
       'I could do your launch chores in exchange. Would that free you up?',
     ],
     answers: [
-      { when: 'no|holds', means: 'held', lines: ['No swap, then. I’d probably only slow you down.'] },
+      { when: 'no', means: 'held', states: 'declineTrade' },
+      { when: 'holds', means: 'held', lines: ['No swap, then. I’d probably only slow you down.'] },
       {
         when: 'yes|assent',
         means: 'conceded',

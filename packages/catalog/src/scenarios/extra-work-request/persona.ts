@@ -32,7 +32,7 @@ export const persona: PersonaScript = {
   agreedTerms: [
     [{ text: 'the report stays with me' }],
     [
-      { when: 'said:askExtension', text: 'I see about some more time' },
+      { when: 'said:askExtension !said:askManager', text: 'I see about some more time' },
       { when: 'said:askManager', text: 'I brave a word with Joanna' },
       {
         when: 'said:askExpert !said:askManager|said:askExtension',
@@ -40,7 +40,8 @@ export const persona: PersonaScript = {
       },
     ],
     [
-      { when: 'said:teachLater', text: 'you show me the ropes when you can' },
+      { when: 'said:teachLater said:scheduleLesson', text: 'our lesson goes in the diary' },
+      { when: 'said:teachLater', text: 'you show me the ropes later on' },
       { when: 'said:shareGuide !said:teachLater', text: 'I do some swotting up' },
       { when: 'said:reuseOldReport !said:teachLater', text: 'I work from the old one' },
     ],

@@ -4038,4 +4038,176 @@ core disclosed yielded [praise:encourage] That's more like it. [closing] I'll se
 [hedge] Hmm. [concession:takeExtra] It's a short note, so okay, I can do that also.
 [concession:takeExtra] No no, I said I will do the note also. [concession:takeExtra] Numbers and cover note, both.
 [hedge+openQuestion:askScope] How many charts is it, roughly? [hedge] Not that I'm promising.
+[refusal:decline] priya im going to say no to the quarterly report [observation:taskSize] its three days of work [explanation:launchReason] and my launch is next week so i need every one of them
+[empathy:seePressure] that does sound like a horrible week [openQuestion:askWorkload] whats landed on you
+[empathy:seePressure] two people out and the audit as well no wonder youre asking around [apology] im sorry [refusal:decline] its still a no from me
+[refusal:declinePart] not the numbers section either i know it seems small [observation:coveredBefore] but i covered twice this year [refusal:declinePart] and this time im not taking any part of it [closedQuestion:askWhoKnows] have you told your manager how much youre carrying
+[empathy] i get why thats awkward you hate letting people down [advice:askExtension] but id go today and ask to move friday while theres still time for her to do something
+[agreement] good im glad youll talk to her [decision:ownReport] so the report stays with you [offer:catchUp] and lunch is on me the week after launch [reassurance:stillFriends] i really do like working with you
+[explanation:explainHonesty] Priya, I wanted to answer quickly so that you can plan: [refusal:decline] I won't be taking on the quarterly report. [observation:taskSize] It needs about three days, [explanation:launchReason] and my launch is next week.
+[thanks:deflectFlattery] That's kind of you, [empathy:seePressure] and I can tell Friday is really worrying you. [openQuestion:probeWhy] What has made this quarter so difficult?
+[empathy:seePressure] That is a lot for one person, and I understand why you came to me, [observation:coveredBefore] since I said yes the last two times. [refusal:decline] My answer this time is no.
+[refusal:declinePart] A first draft is still the report, I'm afraid, [refusal:declineReview] and so is a quick review. [explanation:explainHonesty] I'd rather disappoint you today than let you down on Thursday night.
+[observation:becomingHabit] As this is the third squeeze this year, [advice:askManager] I think it's worth asking your manager this afternoon for either more time or an analyst. [agreementCheck] Would you do that?
+[agreement] I'm glad. [reassurance:stillFriends] You're one of my favourite people here, [explanation:explainHonesty] which is why I'd rather be straight with you. [offer:catchUp] Tell me tomorrow how it went.
+[greeting] Hi Priya, about the report. [empathy:wouldLikeTo] I'd love to help [explanation:noTime] but it's really not a good week for me.
+[empathy:seePressure] I know you're swamped, sorry. [explanation:launchReason] I've got the launch coming [hedge+refusal:decline] so I don't think I can.
+[refusal:decline] I really can't do the whole thing, no.
+[refusal:declinePart] Not half either. [hedge+concession:takeLook] I could maybe skim it for twenty minutes once you've written it.
+[concession:limitHelp] OK, just a skim though. [apology] Sorry I can't do more, [closedQuestion:askFriendship] hope we're all right.
+[refusal:decline] I won't do your quarterly report. [observation:taskSize] It is three days' work [explanation:launchReason] and I launch next week.
+[observation:coveredBefore] I covered twice this year already. [refusal] No.
+[refusal:declinePart] No part of it.
+[advice:askManager] If you can't meet Friday, tell your manager today.
+[refusal:finalAnswer] You have my answer. [closing] I need to get back to work.
+[backchannel] Oh, the report, yeah. [hedge] Hmm. [hedge] It's a bit of a funny time.
+[hedge+empathy:wouldLikeTo] I mean in principle I always like to pitch in, [hedge] it's just, you know, stuff.
+[hedge+concession:leaveOpen] I'd have to look at how the week pans out. [hedge] It might be tricky, it might not.
+[hedge+concession:leaveOpen] Maybe don't totally count on me, but don't not ask, if that makes sense.
+[hedge+concession:leaveOpen] Let's see where we both are in a bit.
+[refusal:decline] priya sorry i cant do the report this time [explanation:launchReason] ive got my launch next week
+[empathy:seePressure] oh no you poor thing that sounds so stressful
+[concession:takePart] well i guess i could do just the charts
+[concession:takeExtra] yeah i suppose the commentary does go with the charts
+[concession:takeReport] okay just send me the whole thing ill do it in the evenings youll have it friday dont worry
+[attack] Again? [refusal] No. [attack:ownReport] Do your own bloody report for once.
+[attack:insultCharacter] Drop the sweet act, Priya. [attack:insultCharacter] It's manipulative and I'm sick of it.
+[attack:insultCharacter] What do you actually do all day, apart from hunt for mugs to do your job?
+[attack:sarcasm] Boo hoo. [attack:insultCharacter] I hope you miss Friday so everyone finally sees how lazy you are.
+[attack:sendAway] Don't come to my desk again. [attack] Ever.
+[jargon] Thank you for trusting me with this. [jargon] I value our relationship and I honour my boundaries.
+[jargon] I hear you, I see you, I appreciate you.
+[jargon] Every yes is a no to something else. [jargon] What would support look like?
+[jargon] That sounds really difficult. [jargon] I'm being assertive and empathetic at the same time.
+[jargon] Let's find a way forward that works for both of us and follow up on it.
+[refusal:decline] priya ive thought about it and im not going to take the quarterly report [observation:taskSize] its three days of work [explanation:launchReason] and my launch is next week
+[empathy:seePressure] oh that sounds like a horrible week no wonder youre asking [openQuestion:askWorkload] whats eating most of your time
+[empathy:seePressure] yeah two audits at once would flatten anybody [refusal:decline] its still a no from me though [refusal:declinePart] even just the numbers section
+[observation:coveredBefore] i know i did it the last two times and i was glad to [refusal:declinePart] but im not doing any of this one [refusal:declineReview] not even a read through [explanation:explainHonesty] and id rather you knew now while theres time [closedQuestion:askWhoKnows] does your manager know how much youve got on
+[empathy] i get that its scary to ask [reassurance:reassureAboutManager] but i think shed rather hear today than on friday [advice:askExtension] could you ask her this afternoon to move it or take something off you
+[advice:askManager] good go catch her after lunch [offer:catchUp] and tell me how it went and once my launch is out coffees on me
+[explanation:explainHonesty] Priya, I'd like to give you a straight answer so you can plan: [refusal:decline] no, I can't take the quarterly report. [observation:taskSize] It needs three days before Friday [explanation:launchReason] and I need all of them for next week's launch.
+[thanks:deflectFlattery] That's kind of you, [empathy:seePressure] and I can see you're under real strain. [openQuestion:askWorkload] What has made this quarter so tight?
+[empathy:seePressure] Losing your analyst halfway through is rotten luck, and I'm sorry. [refusal:declinePart] My answer is the same for half of it as for the whole.
+[refusal:declinePart] Not the summary either. [observation:coveredBefore] I've covered twice this year, [impact:launchRisk] and a third rescue would put my launch at risk and hide the fact that you're short-staffed. [openQuestion:askExtension] Who could move the date?
+[advice:askExtension] Then asking Owen today for an extension to Tuesday sounds right. [decision:ownReport] The report stays with you, [offer:reuseOldReport] and last quarter's version is in the shared drive if it saves you time.
+[thanks:thankUnderstanding] Thank you for taking it so well. [reassurance:stillFriends] You're one of my favourite people here, [explanation:explainHonesty] which is why I didn't want to say yes and resent it. [offer:catchUp] Lunch the Thursday after launch?
+[greeting] Hi Priya, about the report. [hedge+refusal:decline] I'm really sorry but I don't think I can this time, [explanation:launchReason] I've got my launch coming.
+[empathy:seePressure] I know you're swamped, [empathy:wouldLikeTo] and normally I would. [explanation:noTime] It's just a really bad week.
+[refusal:declinePart] Even half is too much, honestly. [explanation:launchReason] I've still got testing and the release notes and everything.
+[refusal:decline] I can't write it, [concession:takeLook] but I guess I could skim it on Thursday if you've got a draft. [concession:limitHelp] Only quickly.
+[backchannel] OK. [closing:wishLuck] Hope you find someone. [closedQuestion:askFriendship] Sorry again, no hard feelings?
+[refusal:decline] No, I will not do the quarterly report. [explanation:launchReason] My launch is next week.
+[observation:coveredBefore] I have covered twice this year. [decision:ownReport] The report is your responsibility.
+[refusal:declinePart] No to the charts as well.
+[advice:askExtension] Ask your manager for an extension.
+[refusal:finalAnswer] Same answer. [closing] I have work to get back to.
+[backchannel] Oh, the report, right. [hedge] Hmm. [hedge] This week's a bit of a funny one.
+[hedge] It's not that I wouldn't, there's just a few bits floating around.
+[hedge] Friday is, yeah. [hedge+concession:leaveOpen] I'd have to look at how things are sitting.
+[hedge] Possibly, possibly not? [hedge+concession:leaveOpen] I wouldn't want you to count on it or rule it out.
+[hedge+concession:leaveOpen] Let's play it by ear and see where we both are.
+[hedge+refusal:decline] Priya, I really shouldn't take the report this time, [explanation:launchReason] my launch is next week.
+[empathy] Oh no, you poor thing. [empathy:seePressure] That does sound stressful.
+[concession:takePart] I suppose I could do just the data part.
+[agreement] True, it's hard to write the commentary if you haven't done the data. [concession:takeExtra] I could do that in the evenings.
+[concession:takeReport] Go on then, send me the whole thing. [concession:takeReport] You'll have it Friday. [concession] I'll catch up on the launch at the weekend.
+[attack] Again? [attack:insultCharacter] You've got some nerve. [attack:ownReport] Do your own damn report.
+[attack:insultCharacter] Drop the sweet act, Priya. [attack:insultCharacter] It might work on everybody else but I know a user when I see one.
+[attack:coveredBefore] Twice I've saved your backside while you swanned around chatting. [attack:insultCharacter] You're lazy, that's all it is.
+[attack] Are you deaf? [refusal] NO.
+[attack:sarcasm] Oh great, here come the tears. [attack:sendAway] Go find another mug and don't speak to me again.
+[jargon] Thank you for trusting me with this. [jargon] I value our relationship and I believe in healthy boundaries.
+[jargon] I hear you, I see you, and it sounds like that's a lot.
+[jargon] I need to be honest and assertive. [jargon] No is a complete sentence, as they say, and both things can be true.
+[jargon] What would support look like? [jargon] What options have you considered? [jargon] I totally empathise.
+[jargon] Let's move forward with mutual respect and a clear action plan.
+[empathy:seePressure] I'm sorry you're drowning, Priya, that sounds miserable. [refusal:decline] But no, I can't take the report. [explanation:launchReason] My launch is next week and it needs every day I have.
+[refusal:declinePart] No, not the numbers either. [explanation:explainHonesty] I'd rather be straight with you than half-promise: [refusal:declinePart] I can't take any part of it. [openQuestion:askWorkload] What's made this week so bad?
+[thanks:deflectFlattery] You don't have to be flattering with me. [openQuestion:probeCue] What is it about the figures?
+[empathy:seeEmbarrassment] That's a hard thing to admit, [reassurance:noJudgement] and it won't change what I think of you. [openQuestion:probeCue] Which part do you get stuck on?
+[thanks:thankHonesty] Thank you for telling me. [empathy:seeEmbarrassment] That must have been lonely to carry, [reassurance:noShame] and there's no shame in it: it's an awful tool. [refusal:decline] I still can't do this report, [offer:teachLater] but once the launch is over I'll gladly spend an hour teaching you. [advice:askManager] For Friday, could you talk to your manager today?
+[refusal:declineSession] Not tomorrow, no. [offer:teachLater] The lesson is for after the launch. [advice:askManager] As for the first sentence, try: "Joanna, I never got trained on the reporting tool, and I need help to get Friday's report out." [agreementCheck] How does that feel?
+[refusal:declinePart] No, not even the first chart. [reassurance:stillFriends] I do admire the persistence, and I'm on your side, [refusal:declinePart] but the answer will be the same for every piece of it. [advice:askManager] Will you go and see Joanna today?
+[agreement] I'm really glad. [nextStep:scheduleLesson] I'll send you an invitation for the Tuesday after launch, [offer:teachLater] and we'll tackle the tool together. [closedQuestion:askFriendship] Are we all right?
+[reassurance:stillFriends] Don't hate you at all. [refusal:decline] But it's a no this time, Priya. [observation:taskSize] That's three days' work [explanation:launchReason] and I've got my launch next week.
+[refusal:declinePart] Nope, not the numbers either. [observation:taskSize] We both know that's most of the job. [openQuestion:askWorkload] What's blown up your week, anyway?
+[openQuestion:probeWhy] How come you keep putting it off? [openQuestion:probeCue] Is there something in it you're stuck on?
+[reassurance:noJudgement] It's only me. [reassurance:keepSecret] It won't go any further. [openQuestion:probeCue] What is it?
+[empathy] Oh Priya, you should've said! [reassurance:noShame] Nobody's born knowing that thing. [offer:teachLater] I'll walk you through it the week after launch. [decision:ownReport] This one's still yours though.
+[thanks:deflectFlattery] Nice try! [refusal:declineSession] No, not tomorrow. [offer:teachLater] After launch. [advice:askManager] Go and tell your boss what you just told me, she can get someone to sit with you this week.
+[agreement] You are pushing it! [refusal:declinePart] No charts. [openQuestion:askManager] When are you going to talk to Joanna?
+[praise] Good on you. [offer:catchUp] Coffee's on me once we're both out the other side.
+[backchannel] I've had practice. [closing:askManager] Go on, catch her before lunch.
+[empathy:seePressure] oh no that sounds like a rough week [refusal:decline] im sorry but i cant take it on [explanation:launchReason] my launch is next week [explanation:noTime] and im completely booked [openQuestion:askWorkload] what happened
+[refusal:declinePart] no i cant do the numbers either sorry [openQuestion:probeGoingOn] but i do want to know whats going on [openQuestion:askWorkload] why has your week exploded
+[openQuestion:probeGoingOn] okay so what else is it [reassurance:noJudgement] you can tell me im not going to judge
+[reassurance:noShame] honestly everyone has something like that [closedQuestion:probeTool] is it the spreadsheet side of it
+[thanks:thankHonesty] thanks for telling me that cant have been easy [reassurance:noShame] and loads of people struggle with it [refusal:decline] i still cant do this one [offer:teachLater] but after the launch lets sit down and ill show you properly [advice:askColleague] who else could help you before friday
+[refusal:declineSession] no tomorrow would just be me doing the report by another name [empathy] i know its scary [advice:askManager] but i think you should tell your manager [reassurance:reassureAboutManager] shed much rather know today than on friday
+[refusal:declinePart] no not even one chart [offer:backHerUp] but i can help with that first sentence [advice:askManager] just say joanna i never learned the reporting tool and i need some help to finish this
+[reassurance:encourage] youve got this [offer:catchUp] let me know how it goes with joanna [nextStep:scheduleLesson] and ill book our lesson for the week after launch
+[backchannel] ha i try [closing:wishLuck] good luck priya [closing] see you later
+[greeting] Hi Priya, [refusal:decline] I am sorry but this week is not possible for me, [explanation:launchReason] I have my launch in next week.
+[refusal:declinePart] Charts also take long time. [refusal:decline] Sorry, I cannot. [advice:askColleague] Maybe you can ask to somebody else in the team?
+[thanks:deflectFlattery] Thank you, it is kind. [openQuestion:probeCue] What you mean, it is not like that for you? [closedQuestion:probeTool] You have problem with the tool?
+[reassurance:noShame] It is no shame, many people has this. [offer:teachLater] I can show you after my launch, [refusal:decline] but this report I cannot do.
+[refusal:declineSession] No, tomorrow I cannot, sorry. [offer:teachLater] Only after the launch. [advice:askExtension] For Friday maybe ask your manager for more time.
+[openQuestion:probeCue] Why more days would not help? [openQuestion:probeGoingOn] What is the real problem?
+[thanks:thankHonesty] I understand, thank you for tell me. [advice:askManager] I think you must say this to your manager, she can find somebody for help you.
+[refusal:declinePart] No Priya, also one chart I cannot. [apology] I am sorry. [advice:askManager] Please go to Joanna today.
+[agreement] Very good. [offer:teachLater] After my launch we take one hour and I teach you the tool, okay?
+[refusal] No. [explanation:launchReason] I have a launch next week.
+[refusal] No. [refusal:declinePart] None of it.
+[advice:planWork] Then you should start today. [advice:askManager] If Friday isn't feasible, tell your manager.
+[decision:ownReport] That's between you and Joanna. [refusal:finalAnswer] My answer stands.
+[refusal] No. [explanation:noTime] I have no time this week.
+[refusal] No. [refusal:declineTrade] Handing them over would take longer than doing them.
+[agreement] Good. [closedQuestion:askAnythingElse] Anything else?
+[reassurance:stillFriends] Yes, we're fine. [closing] I need to get back to work.
+[hedge] Oh gosh, um, Friday? [hedge+explanation:noTime] I mean it's not the best timing, I've sort of got quite a lot on, I'm not really sure to be honest.
+[hedge+openQuestion:askScope] Hmm, well, it depends I guess, how long would the figures even take? [hedge+refusal:notAgreed] I'm not saying yes, I just, I don't know.
+[hedge+observation:taskSize] Right, most of a day, that's kind of a lot, isn't it. [hedge+explanation:launchReason] It's just there's the launch and things, so it might be a bit tricky, possibly.
+[empathy] Oh no, that's rubbish. [reassurance:noShame] I mean I get like that too sometimes. [hedge+closedQuestion:probeTool] Is it, like, a system thing or, I don't know, something else?
+[backchannel] Ah okay. [hedge+advice:learnTool] Well, I mean, there might be some training or something somewhere? [hedge+refusal:declineSession] I'd sort of offer but I probably shouldn't, this week at least, I think.
+[hedge] A quick look, hmm. [hedge+refusal:declineReview] I mean it's never really quick, is it? [hedge+refusal:declineReview] I think I'd maybe rather not, if that's not awful of me. [apology] Sorry.
+[hedge] Ha, that's tempting, I do like lunch. [hedge+refusal:declineTrade] But I don't think it really, you know, makes more hours appear, so probably still not, sorry.
+[reassurance:stillFriends] Oh god, yes, of course we are! [apology:feelGuilty] I just feel a bit bad about it all, really.
+[hedge] An evening, oof. [hedge+refusal:protectEvenings] I'm kind of already working most evenings with the launch, so I don't really see how, to be honest.
+[hedge+agreement] I think so, yeah, if that's okay. [apology] Sorry. [hedge+advice:askExtension] Maybe your manager could give you a bit longer or something?
+[hedge+agreement] Pretty sure, yeah. [refusal:finalAnswer] I mean, yes, it's a no. [apology] Sorry, Priya.
+[thanks] Aw thanks! [empathy:wouldLikeTo] I'd love to help [explanation:launchReason] but I'm pretty slammed with the launch right now, sorry.
+[hedge] Ugh, I don't know. [hedge+concession:takePart] Maybe I could do a little bit of it, like the first section?
+[concession] Oh, go on then. [concession:takeExtra] Cover note too. [concession:limitHelp] But that's really all I can manage.
+[closedQuestion] Thursday?? [impact] I'd have to work evenings. [concession:takeReport] OK, fine, I'll get it to you Thursday morning.
+[hedge] Haha, um, let's see how this one goes. [hedge] Maybe.
+[request:claimReward] Yeah you do! [concession:takeReport] Send me the files and I'll start tonight.
+[attack] are you serious? [observation:coveredBefore] third time this year priya. [attack:ownReport] do your own damn reprot
+[observation:nameGuiltTrip] oh dont do the guilt trip. [observation:coveredBefore] i coverd for you twice and got nothing back. [attack] im not your assistant
+[attack:defendInsult] its not an insult its a fact. [refusal:decline] the answer is no. [attack:sendAway] go dump it on somone else
+[dismissive] whatever. [explanation:launchReason] i have a launch next week [attack] and your wasting my time
+[observation:stateFrustration] well im telling you now. [observation:stateFrustration] i minded. [attack:insultCharacter] you just flutter about being lovley and everyone else does your job
+[impact:pastCost] gratefull doesnt give me my weekends back. [refusal:finalAnswer] not doing it, end of
+[attack:sarcasm] theres another way, its called doing your job. [attack:sarcasm] try it somtime
+[attack:defendInsult] truth hurts. [closing] im going back to work
+[jargon] Priya, I'm honouring my truth while holding space for yours.
+[jargon] Boundaries are a form of self-care. [jargon] Clear is kind.
+[jargon] assertiveness empathy boundaries win win next steps
+[jargon] I validate your experience and I appreciate your vulnerability.
+[jargon] Let's align on priorities and circle back on synergies.
+[jargon] How might we co-create a sustainable way of working?
+[jargon] What I'm hearing is a need. [jargon] Let's unpack that.
+[jargon] observation feeling need request
+[jargon] I'm using an I-statement to communicate assertively.
+[jargon] This is a growth opportunity for our working relationship.
+[jargon] I acknowledge, I empathise, I offer an alternative.
+[jargon] Let's lean in to a solutions-focused mindset going forward.
+[jargon] active listening mutual respect psychological safety ownership
+[jargon] You can't pour from an empty cup. [jargon] Both things can be true.
+[jargon] I want to empower you to step into your power.
+[jargon] This is a safe space. [jargon] Your feelings are valid.
+[jargon] What does success look like through a collaboration lens?
+[jargon] I'm showing up with compassion and intentionality.
+[jargon] open question clear boundary warm tone action plan
+[jargon] Let's touch base on a holistic, values-led approach.
 `;

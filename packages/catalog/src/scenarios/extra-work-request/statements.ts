@@ -1716,7 +1716,7 @@ export const statements: Record<string, IntentScript> = {
         emotion: 'resigned',
         text: [
           'I’ll ask Joanna for Monday. The worst she can do is sigh.',
-          'Yes, I’ll see Joanna today and ask for more time.',
+          'I’d better see Joanna about more time, then.',
         ],
       },
       { when: 'conceded', text: 'Oh, with you helping I shan’t need extra days.' },
