@@ -1,6 +1,7 @@
 import { challengeSchema, signInResultSchema } from '@coach/domain/auth';
 import { z } from 'zod';
 import type { TokenStore } from '../services/tokenStore.ts';
+import { createSerialQueue } from '../storage/serialQueue.ts';
 
 const pendingSignInSchema = challengeSchema.extend({ email: z.string() });
 
@@ -29,6 +30,8 @@ export interface AuthStore {
 
 export function createAuthStore(tokenStore: TokenStore): AuthStore {
   const listeners = new Set<() => void>();
+  // A slow earlier write must not restore the tokens after a sign-out.
+  const enqueueTask = createSerialQueue();
   let state = INITIAL_AUTH_STATE;
 
   function setState(nextState: AuthState): void {
@@ -38,14 +41,15 @@ export function createAuthStore(tokenStore: TokenStore): AuthStore {
 
   return {
     loadState: async () => {
-      const storedValue = await tokenStore.readValue();
+      const storedValue = await enqueueTask(tokenStore.readValue);
       if (storedValue !== null)
         setState(authStateSchema.catch(INITIAL_AUTH_STATE).parse(JSON.parse(storedValue)));
     },
     getState: () => state,
     updateState: (changes) => {
       setState({ ...state, ...changes });
-      return tokenStore.writeValue(JSON.stringify(state));
+      const serializedState = JSON.stringify(state);
+      return enqueueTask(() => tokenStore.writeValue(serializedState));
     },
     addListener: (listener) => {
       listeners.add(listener);

@@ -32,8 +32,13 @@ function AuthSwitch(): ReactElement {
 
 async function restoreAuthState({ authStore, localStore }: Services): Promise<void> {
   // The iOS keychain outlives an uninstall, so a new installation discards what it holds.
-  if (await localStore.isNewInstallation()) await authStore.updateState(INITIAL_AUTH_STATE);
-  else await authStore.loadState();
+  if (await localStore.isNewInstallation()) {
+    await authStore.updateState(INITIAL_AUTH_STATE);
+    // The gate remounts within one process, after an error or when Android recreates the activity.
+    await localStore.acknowledgeInstallation();
+  } else {
+    await authStore.loadState();
+  }
 }
 
 /** Reads the stored sign-in, then shows the app or the sign-in flow. A failure goes to the error boundary. */

@@ -51,6 +51,10 @@ export function createLocalStore(openDatabase: () => Promise<SqlDatabase>): Loca
     conversations: createConversationStore(serialDatabase),
     history: createHistoryStore(serialDatabase, values),
     isNewInstallation: () => runExclusively(({ isNewDatabase }) => isNewDatabase),
+    acknowledgeInstallation: () =>
+      runExclusively((openConnection) => {
+        openConnection.isNewDatabase = false;
+      }),
     clearAll: () => runExclusively(deleteAllRows),
   };
 }

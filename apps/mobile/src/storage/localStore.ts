@@ -9,12 +9,11 @@ export interface ValueKey<Value> {
   schema: z.ZodType<Value>;
 }
 
-/** Single JSON values, such as the account with its usage and the entitlement. */
+/** Single JSON values, such as the practice access and the entitlement. */
 export interface ValueStore {
   /** Null if the value is absent or does not match `key.schema`. */
   getValue: <Value>(key: ValueKey<Value>) => Promise<Value | null>;
   setValue: <Value>(key: ValueKey<Value>, value: Value) => Promise<void>;
-  deleteValue: (key: ValueKey<unknown>) => Promise<void>;
 }
 
 export interface StoredConversation {
@@ -62,6 +61,8 @@ export interface LocalStore {
   history: HistoryStore;
   /** True if this process created the database. Secure storage may then hold an earlier installation's tokens. */
   isNewInstallation: () => Promise<boolean>;
+  /** Makes `isNewInstallation` false. */
+  acknowledgeInstallation: () => Promise<void>;
   /** Deletes every row of every table. */
   clearAll: () => Promise<void>;
 }

@@ -14,8 +14,5 @@ export function createValueStore(database: SqlDatabase): ValueStore {
     async setValue(key, value) {
       await database.executeBatch([buildSetValueStatement(key, value)]);
     },
-    async deleteValue({ name }) {
-      await database.execute('DELETE FROM stored_values WHERE name = ?', [name]);
-    },
   };
 }

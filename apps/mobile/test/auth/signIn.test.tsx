@@ -1,9 +1,11 @@
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../src/App.tsx';
+import { createLocalStore } from '../../src/storage/createLocalStore.ts';
 import { createTokens, createUser, FUTURE_TIMESTAMP } from '../support/accountFixtures.ts';
 import { createTestServices } from '../support/createTestServices.ts';
 import { rejectWith } from '../support/fakeApi.ts';
+import { openMemoryDatabase } from '../support/openMemoryDatabase.ts';
 import { pressButton } from '../support/pressButton.ts';
 
 const proof = { challengeId: 'challenge-1', deviceSecret: 'device-secret' };
@@ -26,7 +28,7 @@ async function renderSignedOut(authState, handlers = {}) {
     },
   });
   await services.authStore.updateState(authState);
-  await renderAsync(<App services={services} />);
+  render(<App services={services} />);
   return services;
 }
 
@@ -89,16 +91,29 @@ describe('a link that launches the app', () => {
 test('a new installation discards the tokens that the keychain kept', async () => {
   const services = createTestServices();
   services.localStore.isNewInstallation = async () => true;
-  await renderAsync(<App services={services} />);
+  render(<App services={services} />);
   expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   expect(services.authStore.getState().account).toBeNull();
+});
+
+test('a remount during the first launch keeps the sign-in', async () => {
+  const services = createTestServices({ localStore: createLocalStore(openMemoryDatabase) });
+  const signedInState = services.authStore.getState();
+  const { unmount } = render(<App services={services} />);
+  await screen.findByRole('button', { name: 'Accept' });
+  unmount();
+  await services.authStore.updateState(signedInState);
+
+  render(<App services={services} />);
+
+  expect(await screen.findByText('Free this week')).toBeOnTheScreen();
 });
 
 test('a failure at launch shows the error screen, and Retry recovers', async () => {
   const errorLog = jest.spyOn(console, 'error').mockImplementation();
   const services = createTestServices();
   jest.spyOn(services.authStore, 'loadState').mockRejectedValueOnce(new Error('The keychain is locked'));
-  await renderAsync(<App services={services} />);
+  render(<App services={services} />);
   await pressButton('Retry');
   expect(await screen.findByText('Free this week')).toBeOnTheScreen();
   errorLog.mockRestore();
