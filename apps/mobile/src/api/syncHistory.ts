@@ -1,6 +1,7 @@
 import { routes } from '@coach/domain/routes';
 import type { HistoryStore } from '../storage/localStore.ts';
 import type { ApiClient } from './apiClient.ts';
+import { hasErrorCode } from './apiError.ts';
 
 interface SyncOptions {
   apiClient: ApiClient;
@@ -14,7 +15,10 @@ interface SyncOptions {
 /** Sends the pending deletions, then stores the server's changes page by page. An interrupted sync resumes at its cursor. */
 export async function syncHistory({ apiClient, history, signal, onChange }: SyncOptions): Promise<void> {
   for (const sessionId of await history.listPendingDeletions()) {
-    await apiClient.request(routes.deleteSavedSession, { params: { sessionId } });
+    await apiClient.request(routes.deleteSavedSession, { params: { sessionId } }).catch((error: unknown) => {
+      // A session that the server lacks would otherwise block every later sync.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+    });
     await history.acknowledgeDeletion(sessionId);
   }
 

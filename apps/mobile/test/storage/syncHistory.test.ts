@@ -64,6 +64,17 @@ it('keeps a deletion pending through an outage, then propagates it to another de
   }
 });
 
+it('completes a pending deletion of a session that the server lacks', async () => {
+  const device = createDevice();
+  await device.history.deleteSession('session-9');
+  device.api.deleteSavedSession.mockImplementation(rejectWith('not_found'));
+
+  await device.runSync();
+
+  expect(await device.history.listPendingDeletions()).toEqual([]);
+  expect(await device.listSessionIds()).toHaveLength(3);
+});
+
 it('discards a page that arrives after an abort', async () => {
   const device = createDevice();
   const controller = new AbortController();
