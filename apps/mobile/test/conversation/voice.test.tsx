@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { HINT } from '../support/sessionFixtures.ts';
 import {
   advanceTime,
   getButton,
@@ -42,6 +43,17 @@ it('stops the reply, appends a live transcript to the draft, and sends nothing b
   await fireTalkEvent('pressOut');
   expect(getComposer()).toHaveDisplayValue('Sorry, not this week');
   expect(api.sendMessage).not.toHaveBeenCalled();
+});
+
+it('keeps a hint that was inserted during a recognition', async () => {
+  const { speechRecognizer } = await startConversation(VOICE_SESSION);
+  speechRecognizer.updateState({ text: 'Sorry, Priya.' });
+  await fireTalkEvent('accessibilityAction', 130);
+  for (const name of ['I’m stuck', 'Help me start', 'Show a full line', 'Use this']) await pressButton(name);
+
+  await fireTalkEvent('accessibilityAction');
+
+  expect(getComposer()).toHaveDisplayValue(`Sorry, Priya. ${HINT.fullLine}`);
 });
 
 it('starts and stops listening through the accessibility action', async () => {

@@ -186,13 +186,13 @@ describe('transcript', () => {
 });
 
 describe('ordering', () => {
-  it.each(['stop', 'abort'])('defers an early %s until the start event', async (method) => {
+  it('defers an early stop until the start event', async () => {
     const recognition = await requestRecognition();
-    recognition[method]();
-    expect(nativeModule[method]).not.toHaveBeenCalled();
+    recognition.stop();
+    expect(nativeModule.stop).not.toHaveBeenCalled();
 
     events.emit('start');
-    expect(nativeModule[method]).toHaveBeenCalledTimes(1);
+    expect(nativeModule.stop).toHaveBeenCalledTimes(1);
   });
 
   it('does not open the microphone after a release during the access check', async () => {
@@ -212,9 +212,10 @@ describe('ordering', () => {
     events.emit('end');
     await jest.advanceTimersByTimeAsync(0);
     events.emit('start');
-    firstRecognition.abort();
+    firstRecognition.stop();
     await jest.advanceTimersByTimeAsync(60_000);
     expect(nativeModule.start).toHaveBeenCalledTimes(2);
+    expect(nativeModule.stop).toHaveBeenCalledTimes(1);
     expect(nativeModule.abort).not.toHaveBeenCalled();
   });
 

@@ -31,10 +31,9 @@ export function createFakeSpeechRecognizer(): FakeSpeechRecognizer {
       const { unavailableReason, text } = state.getState();
       const words = text.split(' ');
       let wordCount = 0;
-      const getPartialTranscript = (): string => words.slice(0, wordCount).join(' ');
       const interval = setInterval(() => {
         wordCount += 1;
-        onTranscript(getPartialTranscript());
+        onTranscript(words.slice(0, wordCount).join(' '));
         if (wordCount === words.length) clearInterval(interval);
       }, WORD_INTERVAL_MS);
 
@@ -50,11 +49,7 @@ export function createFakeSpeechRecognizer(): FakeSpeechRecognizer {
 
       if (unavailableReason) finishRecognition('');
       else state.updateState({ isListening: true });
-      return {
-        result,
-        stop: () => finishRecognition(text),
-        abort: () => finishRecognition(getPartialTranscript()),
-      };
+      return { result, stop: () => finishRecognition(text) };
     },
   };
 }

@@ -10,7 +10,6 @@ interface RecognitionOptions {
   locale: string;
   onTranscript: (transcript: string) => void;
   stopSignal: AbortSignal;
-  abortSignal: AbortSignal;
 }
 
 function classifyError(code: ExpoSpeechRecognitionErrorCode, isReleased: boolean): RecognitionFailure | null {
@@ -38,7 +37,6 @@ export function runNativeRecognition({
   locale,
   onTranscript,
   stopSignal,
-  abortSignal,
 }: RecognitionOptions): Promise<RecognitionResult> {
   return new Promise((resolve) => {
     const finalSegments: string[] = [];
@@ -76,10 +74,9 @@ export function runNativeRecognition({
 
     // The native `start` is asynchronous, and a release before its `start` event would be lost.
     function applyRelease(): void {
-      if (!isListening || !(stopSignal.aborted || abortSignal.aborted)) return;
+      if (!isListening || !stopSignal.aborted) return;
       startEndTimeout();
-      if (abortSignal.aborted) ExpoSpeechRecognitionModule.abort();
-      else ExpoSpeechRecognitionModule.stop();
+      ExpoSpeechRecognitionModule.stop();
     }
 
     const subscriptions = [
@@ -92,17 +89,16 @@ export function runNativeRecognition({
         const segment = results[0]?.transcript.trim();
         if (segment) interimSegment = segment;
         if (isFinal) closeSegment();
-        if (!abortSignal.aborted) onTranscript(getTranscript());
+        onTranscript(getTranscript());
       }),
       ExpoSpeechRecognitionModule.addListener('nomatch', closeSegment),
       ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
-        failure ??= classifyError(error, stopSignal.aborted || abortSignal.aborted);
+        failure ??= classifyError(error, stopSignal.aborted);
         startEndTimeout();
       }),
       ExpoSpeechRecognitionModule.addListener('end', finishRecognition),
     ];
     stopSignal.addEventListener('abort', applyRelease);
-    abortSignal.addEventListener('abort', applyRelease);
 
     ExpoSpeechRecognitionModule.start({
       lang: locale,

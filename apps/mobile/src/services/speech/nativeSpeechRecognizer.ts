@@ -60,21 +60,14 @@ export function createNativeSpeechRecognizer(): SpeechRecognizer {
     requestAccess: async () => (await refreshAccess()).reason,
     startRecognition(onTranscript) {
       const stopController = new AbortController();
-      const abortController = new AbortController();
       const stopSignal = stopController.signal;
-      const abortSignal = abortController.signal;
 
       async function recognizeSpeech(): Promise<RecognitionResult> {
         const access = grantedAccess ?? (await refreshAccess());
-        if (access.reason !== null || stopSignal.aborted || abortSignal.aborted) {
+        if (access.reason !== null || stopSignal.aborted) {
           return { transcript: '', failure: access.reason };
         }
-        const result = await runNativeRecognition({
-          locale: access.locale,
-          onTranscript,
-          stopSignal,
-          abortSignal,
-        });
+        const result = await runNativeRecognition({ locale: access.locale, onTranscript, stopSignal });
         if (result.failure !== null) grantedAccess = null;
         return result;
       }
@@ -85,7 +78,6 @@ export function createNativeSpeechRecognizer(): SpeechRecognizer {
           failure: 'interrupted',
         })),
         stop: () => stopController.abort(),
-        abort: () => abortController.abort(),
       };
     },
   };

@@ -16,8 +16,6 @@ export interface Recognition {
   result: Promise<RecognitionResult>;
   /** Closes the microphone and waits for the last words. Safe to call at any time. */
   stop: () => void;
-  /** Closes the microphone without waiting for the last words. */
-  abort: () => void;
 }
 
 /** On-device speech recognition. No implementation may send audio off the device. */

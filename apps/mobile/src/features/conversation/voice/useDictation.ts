@@ -31,7 +31,14 @@ export function useDictation(
     await speechSynthesizer.stopSpeaking();
     if (press.isReleased) return;
     const { draft } = controller.getSnapshot();
-    const showTranscript = (transcript: string): void => controller.setDraft(appendText(draft, transcript));
+    let dictatedDraft = draft;
+    function showTranscript(transcript: string): void {
+      // A hint can be appended to the draft while the recognition is running.
+      const currentDraft = controller.getSnapshot().draft;
+      const insertedText = currentDraft.slice(dictatedDraft.trimEnd().length).trimStart();
+      dictatedDraft = appendText(draft, transcript);
+      controller.setDraft(appendText(dictatedDraft, insertedText));
+    }
     press.recognition = speechRecognizer.startRecognition(showTranscript);
     const { transcript, failure } = await press.recognition.result;
     showTranscript(transcript);
