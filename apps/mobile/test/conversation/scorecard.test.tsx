@@ -34,6 +34,14 @@ it('gives no false praise, and shows a repeated quote once', () => {
   expect(screen.getAllByText('“ok”')).toHaveLength(1);
 });
 
+it('shows the caption of two neutral highlights once', () => {
+  const detail = { caption: 'For reference.', isPraise: false };
+  renderScorecard({ highlights: ['ok', 'fine'], highlightDetails: [detail, detail] });
+
+  expect(screen.getAllByText(/^“(ok|fine)”$/)).toHaveLength(2);
+  expect(screen.getAllByText('For reference.')).toHaveLength(1);
+});
+
 it.each([
   ['firmness-met', 'You applied last time’s tip'],
   ['firmness-unmet', 'Last time’s tip is still one to try'],

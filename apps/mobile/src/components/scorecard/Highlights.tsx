@@ -13,19 +13,21 @@ function HighlightSection({ title, highlights }: HighlightSectionProps): ReactEl
   if (highlights.length === 0) return null;
   return (
     <Section title={title}>
-      {highlights.map(({ quote, caption }) => (
+      {highlights.map(({ quote, caption }, index) => (
         <View key={quote} accessible role="figure">
           <Text variant="quote">“{quote}”</Text>
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
+          {caption !== highlights[index + 1]?.caption && (
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          )}
         </View>
       ))}
     </Section>
   );
 }
 
-/** A quote that earned nothing goes under a neutral heading, and a repeated quote is shown once. */
+/** A quote that earned nothing goes under a neutral heading, and a repeated quote or caption is shown once. */
 export function Highlights({
   scorecard: { highlights, highlightDetails },
 }: {
