@@ -30,7 +30,7 @@ export interface DevServices extends Services {
   notificationScheduler: FakeNotificationScheduler;
 }
 
-export function createDevServices({ apiUrl, controlUrl }: ServerUrls): DevServices {
+export function createDevServices({ apiUrl }: ServerUrls): DevServices {
   const authStore = createAuthStore(browserTokenStore);
   const apiClient = createApiClient(createHttpTransport(apiUrl), authStore);
   const houseAds = createHouseAdProvider();

@@ -50,21 +50,13 @@ interface ErrorStateProps {
   title?: string;
   message: string;
   onRetry: () => void;
-  /** Further buttons, shown after Retry. */
-  children?: ReactNode;
 }
 
-export function ErrorState({
-  title = 'That didn’t load',
-  message,
-  onRetry,
-  children,
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ title = 'That didn’t load', message, onRetry }: ErrorStateProps): ReactElement {
   useAnnouncement(`${title}. ${message}`);
   return (
     <EmptyState icon={CircleAlert} title={title} message={message}>
       <Button label="Retry" onPress={onRetry} />
-      {children}
     </EmptyState>
   );
 }

@@ -4,13 +4,12 @@ import type {
 } from '@coach/mobile/src/services/notifications/notificationScheduler.ts';
 import { Button } from '@coach/mobile/src/ui/Button.tsx';
 import { Card } from '@coach/mobile/src/ui/Card.tsx';
-import { RadioGroup } from '@coach/mobile/src/ui/RadioGroup.tsx';
-import { RadioRow } from '@coach/mobile/src/ui/RadioRow.tsx';
 import { Section } from '@coach/mobile/src/ui/Section.tsx';
 import { Text } from '@coach/mobile/src/ui/Text.tsx';
 import { type ReactElement, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import type { FakeNotificationScheduler } from '../fakes/fakeNotificationScheduler.ts';
+import { OptionList } from './OptionList.tsx';
 
 const PERMISSIONS: readonly NotificationPermission[] = ['undetermined', 'granted', 'denied'];
 const TARGET_KINDS: readonly NotificationTarget['kind'][] = ['monthlyReport', 'nudge'];
@@ -34,16 +33,12 @@ export function NotificationSection({ scheduler }: { scheduler: FakeNotification
 
   return (
     <Section title={`Scheduled notifications: ${schedule.length}`}>
-      <RadioGroup label="Notification permission">
-        {PERMISSIONS.map((option) => (
-          <RadioRow
-            key={option}
-            title={`Permission: ${option}`}
-            isSelected={option === permission}
-            onPress={() => changePermission(option)}
-          />
-        ))}
-      </RadioGroup>
+      <OptionList
+        label="Permission"
+        options={PERMISSIONS}
+        selectedOption={permission}
+        onSelect={changePermission}
+      />
       {nextNotifications.map(({ id, title, body, deliveryTimeMs, target }) => (
         <View key={id} role="group" aria-label={`Next ${target.kind}`}>
           <Card>

@@ -12,9 +12,9 @@ import { Screen } from '../../ui/Screen.tsx';
 import { SegmentBar } from '../../ui/SegmentBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAnnouncement } from '../../ui/useAnnouncement.ts';
+import { useElapsedSeconds } from '../../ui/useElapsedSeconds.ts';
 import { AdReportSheet } from './AdReportSheet.tsx';
 import { Creative } from './Creative.tsx';
-import { useViewedSeconds } from './useViewedSeconds.ts';
 
 const SECONDS_PER_CREATIVE = 5;
 const REWARD = `${EXTENSION_EXCHANGE_COUNT} more exchanges`;
@@ -24,7 +24,7 @@ export function HouseAd({ format, sequenceNumber, closeAd }: AdPresentation): Re
   const [isReporting, setIsReporting] = useState(false);
   const isRewarded = format === 'rewarded';
   const durationSeconds = SECONDS_PER_CREATIVE * (isRewarded ? CREATIVE_IDS.length : 1);
-  const viewedSeconds = useViewedSeconds(durationSeconds, isReporting);
+  const viewedSeconds = useElapsedSeconds(durationSeconds, isReporting);
   const remainingSeconds = durationSeconds - viewedSeconds;
   const isComplete = remainingSeconds === 0;
   const creativeOffset = Math.floor(Math.min(viewedSeconds, durationSeconds - 1) / SECONDS_PER_CREATIVE);

@@ -24,10 +24,10 @@ export function AuthFlow({ linkToken, clearLinkToken }: SignInLink): ReactElemen
     reset: clearLinkError,
   } = useSignInMutation();
   const { mutate: updateAuthState } = useMutation({ mutationFn: services.authStore.updateState });
-  const { mutate: clearPhone } = useMutation({ mutationFn: clearLocalData, retry: 2 });
+  const { mutate: clearUserData } = useMutation({ mutationFn: clearLocalData, retry: 2 });
 
   // Sign-out, account deletion and a revoked refresh token all end here.
-  useEffect(() => clearPhone(services), [clearPhone, services]);
+  useEffect(() => clearUserData(services), [clearUserData, services]);
 
   useEffect(() => {
     if (linkToken === null) return;

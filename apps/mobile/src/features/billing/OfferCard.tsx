@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { type Offer, PERIOD_LABELS } from '../../services/billing/billing.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { getControlOpacity, radii, spacing, useTheme } from '../../ui/theme.ts';
+import { getControlOpacity, LIMITED_FONT_SCALE, radii, spacing, useTheme } from '../../ui/theme.ts';
 import { formatMonthlyEquivalent, formatRecurringPrice } from './offerPricing.ts';
 
 interface OfferCardProps {
@@ -59,7 +59,7 @@ export function OfferCard({
       </Text>
       {saving && (
         <View style={[styles.saving, { backgroundColor: colors.primary }]}>
-          <Text variant="footnoteStrong" color="onPrimary" maxFontSizeMultiplier={1.3}>
+          <Text variant="footnoteStrong" color="onPrimary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {saving}
           </Text>
         </View>

@@ -12,13 +12,13 @@ type SetupChoice = RootStackParamList['Setup'];
 
 const NO_BREAK_SPACE = '\u00A0';
 
-/** From left to right. `castIndex` 0 is the tapped scenario's character. */
+/** From left to right. `scenarioIndex` 0 is the tapped scenario's character. */
 const PORTRAIT_SLOTS = [
-  { castIndex: 3, size: 44 },
-  { castIndex: 1, size: 60 },
-  { castIndex: 0, size: 84 },
-  { castIndex: 2, size: 60 },
-  { castIndex: 4, size: 44 },
+  { scenarioIndex: 3, size: 44 },
+  { scenarioIndex: 1, size: 60 },
+  { scenarioIndex: 0, size: 84 },
+  { scenarioIndex: 2, size: 60 },
+  { scenarioIndex: 4, size: 44 },
 ];
 
 function getHeadline(choice: SetupChoice | undefined, scenario: Scenario | undefined): string {
@@ -43,17 +43,17 @@ export function PaywallHero({ continueTo }: { continueTo?: SetupChoice }): React
   const scenario = continueTo && findScenario(continueTo.scenarioId);
   const isLockedCard =
     continueTo !== undefined && continueTo.difficulty !== 'hard' && continueTo.mode !== 'voice';
-  const cast = [...new Set(scenario ? [scenario, ...playableScenarios] : playableScenarios)];
+  const featuredScenarios = [...new Set(scenario ? [scenario, ...playableScenarios] : playableScenarios)];
 
   return (
     <View style={styles.hero}>
       <View style={styles.portraits}>
-        {PORTRAIT_SLOTS.map(({ castIndex, size }) => {
-          const portrait = cast[castIndex]?.character.portrait;
+        {PORTRAIT_SLOTS.map(({ scenarioIndex, size }) => {
+          const portrait = featuredScenarios[scenarioIndex]?.character.portrait;
           return (
             portrait && (
               <View
-                key={castIndex}
+                key={scenarioIndex}
                 style={[styles.portrait, { zIndex: size, backgroundColor: colors.background }]}
               >
                 <Portrait parameters={portrait} size={size} />

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text.tsx';
 import { radii, spacing, useTheme } from '../../ui/theme.ts';
+import { useElapsedSeconds } from '../../ui/useElapsedSeconds.ts';
 
 interface CountdownProps {
   durationSeconds: number;
@@ -12,17 +13,9 @@ interface CountdownProps {
 /** Counts only the seconds that the app spends in the foreground, because completion uses up a session. */
 export function Countdown({ durationSeconds, isRunning, onComplete }: CountdownProps): ReactElement {
   const { colors } = useTheme();
-  const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
+  const remainingSeconds = durationSeconds - useElapsedSeconds(durationSeconds, !isRunning);
   const isComplete = remainingSeconds === 0;
   const handleComplete = useEffectEvent(onComplete);
-
-  useEffect(() => {
-    if (!isRunning || isComplete) return;
-    const timer = setInterval(() => {
-      if (AppState.currentState !== 'background') setRemainingSeconds((seconds) => Math.max(0, seconds - 1));
-    }, 1000);
-    return () => clearInterval(timer);
-  }, [isRunning, isComplete]);
 
   useEffect(() => {
     if (isComplete) handleComplete();

@@ -23,7 +23,7 @@ interface StartPanelProps {
 export function StartPanel({ setup, voiceAccess }: StartPanelProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { access, refreshAccess } = usePracticeAccess();
+  const { access } = usePracticeAccess();
   const createSession = useCreateSessionMutation();
   const denial = access && findAccessDenial(access, setup);
 
@@ -33,7 +33,6 @@ export function StartPanel({ setup, voiceAccess }: StartPanelProps): ReactElemen
       { id: sessionId, ...setup },
       {
         onSuccess: () => navigation.navigate('Briefing', { sessionId, scenarioId: setup.scenarioId }),
-        onError: refreshAccess,
       },
     );
   }

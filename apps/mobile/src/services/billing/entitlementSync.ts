@@ -2,6 +2,7 @@ import type { Entitlement } from '@coach/domain/entitlement';
 import { routes } from '@coach/domain/routes';
 import type { ApiClient } from '../../api/apiClient.ts';
 import { ApiError, type ApiErrorCode } from '../../api/apiError.ts';
+import { createSerialQueue } from '../../storage/serialQueue.ts';
 import type { PurchaseOutcome } from './billing.ts';
 import type { EntitlementCache } from './entitlementCache.ts';
 import type { StoreClient, StorePurchase } from './storeClient.ts';
@@ -40,7 +41,7 @@ export function createEntitlementSync(
   cache: EntitlementCache,
 ): EntitlementSync {
   const unverifiedPurchases = new Map<string, StorePurchase>();
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createSerialQueue();
   let pendingRefresh: Promise<void> | null = null;
   let refreshTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
@@ -48,15 +49,13 @@ export function createEntitlementSync(
 
   /** Serialises requests, so that a slow read cannot overwrite the result of a later purchase. */
   function updateCache(sendRequest: () => Promise<Entitlement>): Promise<Entitlement> {
-    const update = lastUpdate.then(async () => {
+    return enqueueTask(async () => {
       // A queued request must not run under the next user's tokens.
       if (!isRunning) throw new Error('Entitlement sync is stopped');
       const entitlement = await sendRequest();
       cache.saveEntitlement(entitlement);
       return entitlement;
     });
-    lastUpdate = update.catch(() => undefined);
-    return update;
   }
 
   function fetchEntitlement(): Promise<Entitlement> {
