@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../support/createTestServices.ts';
 import { rejectWith } from '../support/fakeApi.ts';
 import { createHistoryHandlers, createSavedSession } from '../support/historyFixtures.ts';
+import { openMemoryDatabase } from '../support/openMemoryDatabase.ts';
 import { pressButton } from '../support/pressButton.ts';
 import { renderRoute } from '../support/render.tsx';
 
@@ -18,6 +19,11 @@ function createSessions(sessionCount, options, firstNumber = 1) {
 function renderProgress(services) {
   return renderRoute('Tabs', { screen: 'Progress' }, services);
 }
+
+// The list and the tabs update on timers, which must fire inside `act`. Loading SQLite needs real timers.
+beforeAll(openMemoryDatabase);
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 describe('Progress', () => {
   it('leads a Pro user without sessions to Practice', async () => {

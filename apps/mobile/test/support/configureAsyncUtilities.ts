@@ -1,5 +1,8 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native/pure';
+
+// Precedes the automatic cleanup, which yields to timers that would update the tree outside `act`.
+afterEach(cleanupAsync);
 
 // React Native loads its modules lazily, so a file's first render includes their transformation.
 configure({ asyncUtilTimeout: 20_000 });
