@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Button, Text } from 'react-native';
 import { useHardestDifficulty, useLastTip, useSaveToHistory } from '../../src/api/history.ts';
 import { createSavedSession } from '../support/historyFixtures.ts';
@@ -22,7 +22,7 @@ it('recalls the last tip and the hardest difficulty achieved from the scenarioâ€
     createSavedSession(4, { difficulty: 'hard', isSaved: false, tipRule: 'Unsaved session' }),
   ];
   renderWithProviders(<FollowUp scoredSessions={scoredSessions} />);
-  await userEvent.press(screen.getByRole('button'));
+  fireEvent.press(screen.getByRole('button'));
 
   expect(await screen.findByText('Last tip / realistic')).toBeOnTheScreen();
 });
