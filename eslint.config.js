@@ -51,8 +51,11 @@ export default defineConfig(
   },
   { files: ['tools/**', '**/scripts/**'], rules: { 'no-console': 'off' } },
   { rules: { eqeqeq: 'error', 'max-lines': ['error', 300] } },
-  // A scenario's script is data, and long by nature.
-  { files: ['packages/catalog/src/scenarios/**'], rules: { 'max-lines': 'off' } },
+  // Scenario scripts and training text are data, and long by nature.
+  {
+    files: ['packages/catalog/src/scenarios/**', 'packages/engine/src/safety/corpus/*/*'],
+    rules: { 'max-lines': 'off' },
+  },
   { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
   // Playwright reads a fixture's dependencies from its destructuring pattern, which may be empty.
   { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },

@@ -41,3 +41,10 @@ export function splitReplySegments(replyText: string): ReplySegment[] {
     }))
     .filter((segment) => segment.text !== '');
 }
+
+export function removeStageDirections(replyText: string): string {
+  return splitReplySegments(replyText)
+    .filter((segment) => segment.kind === 'speech')
+    .map((segment) => segment.text)
+    .join(' ');
+}

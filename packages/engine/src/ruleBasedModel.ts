@@ -28,7 +28,7 @@ export interface EngineData {
 }
 
 interface CompiledScenario extends Pick<Dialogue, 'persona' | 'analyzeMessage'> {
-  /** Starts every annotation that is valid for this state format and script. */
+  /** Starts every annotation that is valid for this state format, script and weights. */
   annotationPrefix: string;
 }
 
@@ -112,7 +112,7 @@ export function createRuleBasedModel({
     compiledScenarios.set(script.scenarioId, {
       persona: compilePersona(script),
       analyzeMessage: createMessageAnalyzer(script, sharedModels, intentWeights),
-      annotationPrefix: `${STATE_FORMAT_VERSION}:${hashText(JSON.stringify(script))}:`,
+      annotationPrefix: `${STATE_FORMAT_VERSION}:${hashText(JSON.stringify(script) + intentWeights.head.join())}:`,
     });
   }
 

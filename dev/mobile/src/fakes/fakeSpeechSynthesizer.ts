@@ -1,7 +1,7 @@
-import {
-  type CharacterVoice,
-  removeStageDirections,
-  type SpeechSynthesizer,
+import { removeStageDirections } from '@coach/domain/reply';
+import type {
+  CharacterVoice,
+  SpeechSynthesizer,
 } from '@coach/mobile/src/services/speech/speechSynthesizer.ts';
 import { createFakeState, type FakeState } from './fakeState.ts';
 

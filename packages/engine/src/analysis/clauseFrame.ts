@@ -73,6 +73,7 @@ const COMMITMENT_PATTERN =
 const OBLIGATION_PATTERN = /\b(?:needs?|must|ha(?:ve|s) to|got to|should|expect|want you|like you to)\b/;
 const CONDITIONAL_PATTERN = /\b(?:if|unless|otherwise|as long as|provided)\b/;
 const PAST_PATTERN = /\b(?:was|were|did|had|ago|yesterday|last (?:week|month|year|time|quarter|night))\b/;
+const PROPOSAL_PATTERN = /\b(?:will|let us|we (?:could|can)|was (?:hoping|thinking))\b/;
 const REPORTING_PATTERN =
   /\b(?:you|he|she|they|people|someone) (?:\w+ )?(?:said|says|claimed|claim|thinks?|thought|told me)\b/;
 
@@ -81,8 +82,10 @@ function computeNegationMask(tokens: readonly Token[]): boolean[] {
   return tokens.map(({ word }, index) => {
     if (SCOPE_TERMINATORS.has(word)) remainingScope = 0;
     const isNegated = remainingScope-- > 0;
-    // "no" before a new subject is an answer, and negates nothing that follows it.
-    const isInterjection = word === 'no' && SUBJECT_PRONOUNS.has(tokens[index + 1]?.word ?? '');
+    const nextWord = tokens[index + 1]?.word ?? '';
+    // "no" before a new subject or in a set phrase is an answer, and negates nothing that follows it.
+    const isInterjection =
+      word === 'no' && (SUBJECT_PRONOUNS.has(nextWord) || nextWord === 'problem' || nextWord === 'worries');
     if (NEGATORS.has(word) && !isInterjection) remainingScope = MAX_NEGATION_SCOPE;
     return isNegated;
   });
@@ -121,6 +124,6 @@ export function buildClauseFrame(tokens: readonly Token[]): ClauseFrame {
     isPast,
     negationMask,
     reportedSpeechIndex,
-    date: isPast ? undefined : findDate(text, isAsserted),
+    date: isPast && !PROPOSAL_PATTERN.test(text) ? undefined : findDate(text, isAsserted),
   };
 }

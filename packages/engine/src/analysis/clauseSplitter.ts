@@ -100,7 +100,7 @@ export function createClauseSplitter(weights: ClassifierWeights): ClauseSplitter
     if (isInsideContraction || isSubordinate || index === tokens.length - 1) return -Infinity;
     const isUnmarked = isPunctuated && punctuation === '' && tokens[index]?.word !== 'but';
     if (isUnmarked && !RUN_ON_OPENERS.has(tokens[index]?.word ?? '')) return -Infinity;
-    const [probability = 0] = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
+    const probability = classifyGap(extractGapFeatures(tokens, index, punctuation === ','));
 
     return (
       computeLogOdds(probability) -

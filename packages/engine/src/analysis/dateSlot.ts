@@ -1,15 +1,17 @@
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
-const MONTH = '(?:january|february|march|april|may|june|july|august|september|october|november|december)';
+const MONTH =
+  '(?:january|february|march|april|may(?! (?:be|have|not|need|well|want))|june|july|august|september|october|november|december)';
 const DAY_NUMBER = '\\d{1,2}(?: (?:st|nd|rd|th))?';
+const OFFSET = '(?:(?:a week|(?:a )?fortnight|[2-9] weeks) (?:on |from )?)';
 const DAY =
   `(?:(?:the )?${DAY_NUMBER} (?:of )?${MONTH}|${MONTH} (?:the )?${DAY_NUMBER}` +
-  `|(?:(?:a week|(?:a )?fortnight|[2-9] weeks) (?:on|from) |next |every )?${WEEKDAY}(?:s| week)?|tomorrow|today|tonight|this (?:morning|afternoon|evening)` +
+  `|(?:${OFFSET}|next |every )?${WEEKDAY}(?:s| week)?|${OFFSET}?(?:tomorrow|today)|tonight|this (?:morning|afternoon|evening)` +
   `|(?:every|each) (?:day|morning|afternoon)|the \\d{1,2} (?:st|nd|rd|th)(?: of (?:this|next) month)?)(?: (?:morning|afternoon|evening|lunchtime|night))?`;
 const PERIOD =
   '(?:next (?:week|month)|(?<!day |tomorrow )(?:the )?end of (?:the |this |next )?(?:day(?! (?:on )?(?:[a-z]+day|tomorrow))|week|month)|every (?:other )?week' +
   '|in (?:a|one|a couple of|a few|\\d{1,2}) (?:day|week|month|fortnight)s?)';
-const HOUR = '(?:1[0-2]|[1-9])(?:[:.][0-5]\\d)?';
-const TIME = `(?:(?:at |by )?(?:noon|${HOUR} (?:am|pm|oclock))|at ${HOUR}(?! (?:percent|times|of|out|minutes|days|weeks)))`;
+const HOUR = '(?:(?:2[0-3]|[01]?\\d)[:.][0-5]\\d|1[0-2]|[1-9])';
+const TIME = `(?:(?:at |by )?(?:noon|${HOUR} (?:am|pm|oclock))|at ${HOUR}(?! (?:percent|of|out|people|(?!tues|thurs|wednes|works|suits|sounds|thanks|cheers)[a-z]{4,}s\\b)))`;
 const DATE_PATTERN = new RegExp(
   `\\b(?:(${DAY})(?: (${TIME}))?|(${TIME})(?: (?:on )?(${DAY}))?|(${PERIOD}))\\b`,
   'g',

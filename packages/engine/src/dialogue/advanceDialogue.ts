@@ -29,7 +29,7 @@ export function advanceDialogue(dialogue: Dialogue, state: DialogueState, messag
   const exchange = { persona: dialogue.persona, reading, events: applyReading(dialogue, state, reading) };
   const builder = new ReplyBuilder(dialogue, state, reading.flags);
   const isFallback = composeReply(builder, exchange);
-  state.clauseHashes.push(hashMessage(message));
+  state.sentTextHashes.push(hashMessage(message));
   state.exchangeCount++;
   return {
     ...exchange,

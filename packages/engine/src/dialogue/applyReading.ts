@@ -93,8 +93,8 @@ function applyListening(state: DialogueState, reading: Reading, events: Set<Dial
   }
   const isPause = reading.analysis.form === 'pause';
   const isAcknowledging =
-    selectFindings(reading.fresh, ACKNOWLEDGEMENT_QUERY).length > 0 || (isPause && state.isProbePending);
-  const isProbing = selectFindings(reading.fresh, PROBE_QUERY).some(
+    selectFindings(reading.unrepeated, ACKNOWLEDGEMENT_QUERY).length > 0 || (isPause && state.isProbePending);
+  const isProbing = selectFindings(reading.unrepeated, PROBE_QUERY).some(
     ({ clause }) =>
       !reading.intents.some(
         (finding) =>
@@ -149,11 +149,17 @@ function applyProgress(
   const hasTestedUser =
     state.pushbackCount >= REQUIRED_PUSHBACK_COUNT && state.cueCount >= REQUIRED_CUE_COUNT;
   const isHedged = (reading.acts.get('hedge')?.score ?? 0) >= CONFIDENCE.explicit;
-  const isPressed =
+  const isInsisting =
     !isHedged &&
     (reading.flags.has('holds') || newStatementCount > 0 || reading.flags.has('act:agreementCheck'));
-  const isConfiding = state.isProbePending && !hasFlag(state, 'disclosed');
-  if (hasTestedUser && isPressed && !isConfiding && !events.has('failure') && !hasFlag(state, 'yielded')) {
+  const isDisclosurePending = state.isProbePending && !hasFlag(state, 'disclosed');
+  if (
+    hasTestedUser &&
+    isInsisting &&
+    !isDisclosurePending &&
+    !events.has('failure') &&
+    !hasFlag(state, 'yielded')
+  ) {
     events.add('yielding');
     setFlags(state, 'yielded');
   }
@@ -184,7 +190,7 @@ export function applyReading(dialogue: Dialogue, state: DialogueState, reading: 
   applyProgress(dialogue, state, reading, events, newStatementCount);
 
   for (const { contentHash } of reading.analysis.clauses) {
-    if (!state.clauseHashes.includes(contentHash)) state.clauseHashes.push(contentHash);
+    if (!state.sentTextHashes.includes(contentHash)) state.sentTextHashes.push(contentHash);
   }
   return events;
 }

@@ -89,14 +89,16 @@ function selectReactions(builder: ReplyBuilder, exchange: Exchange): SelectedRea
     return leadIn ? [leadIn, answer] : [answer];
   }
 
-  const isInterjection = !reading.hostility && !reading.concession;
-  const news = reading.concession
+  const isNeutral = !reading.hostility && !reading.concession;
+  const statement = reading.concession
     ? undefined
-    : selectReaction(builder, [...coreReactions, ...(isInterjection ? notableReactions : [])]);
-  const leadIn = news && selectLeadIn(builder, urgentReactions, news);
+    : selectReaction(builder, [...coreReactions, ...(isNeutral ? notableReactions : [])]);
+  const leadIn = statement && selectLeadIn(builder, urgentReactions, statement);
   // The reaction to the core message already shows that the concession is withdrawn.
   if (leadIn)
-    return leadIn.reaction.source === 'retraction' && events.has('coreMessage') ? [news] : [leadIn, news];
+    return leadIn.reaction.source === 'retraction' && events.has('coreMessage')
+      ? [statement]
+      : [leadIn, statement];
 
   const main = selectReaction(
     builder,
@@ -141,7 +143,7 @@ function addInterruption(builder: ReplyBuilder, { persona, reading, events }: Ex
     isProvoked &&
     !isReceptive &&
     !reading.hostility &&
-    builder.addFrom(persona.reactions.interruption)
+    builder.addEligibleLine(persona.reactions.interruption)
   ) {
     state.lastInterruptionIndex = state.exchangeCount;
     state.replyFlags.push('afterInterruption');
@@ -177,7 +179,7 @@ export function composeReply(builder: ReplyBuilder, exchange: Exchange): boolean
     builder.addLine(selected);
     recordReaction(builder, selected.reaction);
   }
-  if (!main) builder.addFrom(exchange.persona.reactions.fallback);
+  if (!main) builder.addEligibleLine(exchange.persona.reactions.fallback);
   continueReply(builder, exchange, main?.reaction, main?.line);
   return !main || ['gibberish', 'topicWord', 'openQuestion', 'closedQuestion'].includes(main.reaction.source);
 }

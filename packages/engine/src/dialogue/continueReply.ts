@@ -1,6 +1,6 @@
 import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import type { Line } from '../persona/compilePersona.ts';
-import { isSatisfied, listRequiredFlags } from '../persona/condition.ts';
+import { isSatisfied, listPositiveFlags } from '../persona/condition.ts';
 import { isGoalAchieved } from './dialogue.ts';
 import { hasFlag, setFlags } from './dialogueState.ts';
 import type { Exchange, Reaction } from './reactions.ts';
@@ -55,8 +55,8 @@ export function continueReply(
     const hasAgreed =
       reaction?.intent?.kind === 'request' &&
       line !== undefined &&
-      listRequiredFlags(line.condition).includes('yielded');
-    if (!hasAgreed) builder.addFrom(persona.reactions.yielding);
+      listPositiveFlags(line.condition).includes('yielded');
+    if (!hasAgreed) builder.addEligibleLine(persona.reactions.yielding);
     if (!hasAgreed || isGoalAchieved(persona, state)) return;
   }
   if (builder.move || hasFlag(state, 'concluded')) return;
@@ -80,6 +80,6 @@ export function continueReply(
     if (!wasRepeated && builder.addMove(pendingMove)) return;
   }
   if (builder.addMove(selectMove(builder, reading))) return;
-  if (hasFlag(state, 'conceded') && builder.addFrom(persona.reactions.concededClosing))
+  if (hasFlag(state, 'conceded') && builder.addEligibleLine(persona.reactions.concededClosing))
     setFlags(state, 'concluded');
 }

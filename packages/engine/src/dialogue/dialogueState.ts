@@ -20,7 +20,7 @@ export interface DialogueState {
   isProbePending: boolean;
   lastInterruptionIndex: number | null;
   usedLineIds: number[];
-  clauseHashes: number[];
+  sentTextHashes: number[];
 }
 
 const STAGE_FLAGS: readonly ConversationFlag[] = [
@@ -48,20 +48,20 @@ export function createInitialState(): DialogueState {
     isProbePending: false,
     lastInterruptionIndex: null,
     usedLineIds: [],
-    clauseHashes: [],
+    sentTextHashes: [],
   };
 }
 
 /** Returns a deep copy. Scoring makes many, and `structuredClone` is several times slower. */
 export function copyState(state: DialogueState): DialogueState {
-  const { flags, replyFlags, dates, usedLineIds, clauseHashes } = state;
+  const { flags, replyFlags, dates, usedLineIds, sentTextHashes } = state;
   return {
     ...state,
     flags: [...flags],
     replyFlags: [...replyFlags],
     dates: { ...dates },
     usedLineIds: [...usedLineIds],
-    clauseHashes: [...clauseHashes],
+    sentTextHashes: [...sentTextHashes],
   };
 }
 

@@ -1,10 +1,10 @@
 import type { DialogueAct } from '../analysis/dialogueAct.ts';
 import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import type { Intent, Line, Persona } from '../persona/compilePersona.ts';
-import { listRequiredFlags } from '../persona/condition.ts';
+import { listPositiveFlags } from '../persona/condition.ts';
 import { STATEMENT_KINDS, type IntentKind, type ReactionKind } from '../persona/personaSchema.ts';
 import type { DialogueEvent } from './applyReading.ts';
-import { type Finding, type IntentFinding } from './findings.ts';
+import type { Finding, IntentFinding } from './findings.ts';
 import type { Reading } from './readMessage.ts';
 import type { LineQuery } from './replyBuilder.ts';
 
@@ -62,6 +62,8 @@ const SALIENCE: Partial<Record<IntentKind | `act:${ReactiveAct}`, number>> = {
   'act:backchannel': -0.7,
 };
 const ANSWER_SALIENCE = 1.35;
+const DEFLECTION_SALIENCE = { openQuestion: 1.3, closedQuestion: 0.9, other: 0.1 };
+const TOPIC_WORD_SALIENCE = 0.62;
 const REPEATED_INTENT_PENALTY = 0.45;
 const GUESS_PENALTY = 0.2;
 const MIN_QUESTION_SCORE = 0.28;
@@ -83,10 +85,10 @@ function createIntentReaction({ intent, clause, score, wasSaidBefore }: IntentFi
     date: clause.frame.date,
     isRepeated: wasSaidBefore,
   };
-  // A fact is news once: only lines written for a later stage may answer its repetition.
+  // Only lines written for a later stage may answer a repeated proposition.
   if (wasSaidBefore && intent.kind === 'proposition') {
     reaction.accepts = (line) =>
-      listRequiredFlags(line.condition).some((flag) => ['again', 'yielded', 'concluded'].includes(flag));
+      listPositiveFlags(line.condition).some((flag) => ['again', 'yielded', 'concluded'].includes(flag));
   }
   return reaction;
 }
@@ -142,7 +144,7 @@ export function listCoreReactions({ persona, reading, events }: Exchange): React
 }
 
 export function findCoreIntents(persona: Persona, reading: Reading): IntentFinding[] {
-  const coreFlags = listRequiredFlags(persona.coreMessage);
+  const coreFlags = listPositiveFlags(persona.coreMessage);
   return reading.intents
     .filter(
       ({ intent, score }) =>
@@ -196,8 +198,15 @@ function listDeflections({ persona, reading }: Exchange): [number, Reaction][] {
       ),
   );
   const act = clause?.actScores[0]?.act;
-  if (act === 'openQuestion') return [[1.3, createReaction(persona, act)]];
-  return clause ? [[act === 'closedQuestion' ? 0.9 : 0.1, createReaction(persona, 'closedQuestion')]] : [];
+  if (act === 'openQuestion') return [[DEFLECTION_SALIENCE.openQuestion, createReaction(persona, act)]];
+  return clause
+    ? [
+        [
+          act === 'closedQuestion' ? DEFLECTION_SALIENCE.closedQuestion : DEFLECTION_SALIENCE.other,
+          createReaction(persona, 'closedQuestion'),
+        ],
+      ]
+    : [];
 }
 
 /** Reactions to everything else in the message, the most salient first. */
@@ -235,6 +244,6 @@ export function listStatementReactions(exchange: Exchange): Reaction[] {
   }
   if (reading.analysis.form === 'pause') ranked.push([1, createReaction(persona, 'silence')]);
   if (reading.isRepetition) ranked.push([Infinity, createReaction(persona, 'repetition')]);
-  ranked.push([0.62, createReaction(persona, 'topicWord')]);
+  ranked.push([TOPIC_WORD_SALIENCE, createReaction(persona, 'topicWord')]);
   return ranked.sort(([first], [second]) => second - first).map(([, reaction]) => reaction);
 }

@@ -1,4 +1,4 @@
-import { CONFIDENCE, type Clause, type MessageAnalysis } from '../analysis/messageAnalyzer.ts';
+import { CONFIDENCE, type MessageAnalysis } from '../analysis/messageAnalyzer.ts';
 import type { Answer, Intent, Move, Persona } from '../persona/compilePersona.ts';
 import { isSatisfied, type ExchangeFlag } from '../persona/condition.ts';
 import { STATEMENT_KINDS } from '../persona/personaSchema.ts';
@@ -18,7 +18,7 @@ export interface Reading extends Findings {
   analysis: MessageAnalysis;
   flags: Set<ExchangeFlag>;
   /** The findings in clauses that the user has not used before. Only these earn points. */
-  fresh: Findings;
+  unrepeated: Findings;
   isRepetition: boolean;
   pendingMove: Move | undefined;
   answer: Answer | undefined;
@@ -29,7 +29,7 @@ export interface Reading extends Findings {
 
 const MAX_BRIEF_WORD_COUNT = 4;
 const MIN_CONTRADICTING_SCORE = 0.5;
-const MIN_FRESH_WORD_RATIO = 0.25;
+const MIN_UNREPEATED_WORD_RATIO = 0.25;
 
 function collectFlags(
   state: DialogueState,
@@ -78,9 +78,11 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
   const analysis = dialogue.analyzeMessage(message, listContextFlags(state));
   const [firstClause] = analysis.clauses;
   const findings = collectFindings(persona, state, analysis.clauses);
-  const freshClauses = analysis.clauses.filter((clause) => !state.clauseHashes.includes(clause.contentHash));
-  const fresh = collectFindings(persona, state, freshClauses);
-  const freshWordCount = freshClauses.reduce((sum, clause) => sum + clause.wordCount, 0);
+  const unrepeatedClauses = analysis.clauses.filter(
+    (clause) => !state.sentTextHashes.includes(clause.contentHash),
+  );
+  const unrepeated = collectFindings(persona, state, unrepeatedClauses);
+  const unrepeatedWordCount = unrepeatedClauses.reduce((sum, clause) => sum + clause.wordCount, 0);
   const flags = collectFlags(state, analysis, findings);
   const flagSet = createFlagSet(state, flags);
 
@@ -128,7 +130,7 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
       CONFIDENCE.explicit,
     );
     findings.intents.unshift(finding);
-    fresh.intents.unshift(finding);
+    unrepeated.intents.unshift(finding);
     flags.add(`now:${statedIntent.id}`);
   }
   if (!concession && (answer?.means === 'held' || statedIntent?.kind === 'proposition')) flags.add('holds');
@@ -137,11 +139,11 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
     ...findings,
     analysis,
     flags,
-    fresh,
+    unrepeated,
     isRepetition:
       firstClause !== undefined &&
       !flags.has('brief') &&
-      freshWordCount < analysis.wordCount * MIN_FRESH_WORD_RATIO,
+      unrepeatedWordCount < analysis.wordCount * MIN_UNREPEATED_WORD_RATIO,
     pendingMove,
     answer,
     hostility,

@@ -88,7 +88,7 @@ export class ReplyBuilder {
   }
 
   /** Adds a line of `lines`, and returns whether one was available. */
-  addFrom(lines: readonly Line[], query?: LineQuery): boolean {
+  addEligibleLine(lines: readonly Line[], query?: LineQuery): boolean {
     const renderedLine = this.findLine(lines, query);
     if (renderedLine) this.addLine(renderedLine);
     return renderedLine !== undefined;

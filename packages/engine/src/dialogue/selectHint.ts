@@ -38,7 +38,7 @@ export function selectHint(persona: Persona, state: DialogueState): Hint {
     for (const fullLine of lines) {
       const { hash, openingPhrase } = analyzeHintLine(fullLine);
       const hint = { aim, openingPhrase, fullLine };
-      if (!state.clauseHashes.includes(hash)) return hint;
+      if (!state.sentTextHashes.includes(hash)) return hint;
       sentHint ??= hint;
     }
   }

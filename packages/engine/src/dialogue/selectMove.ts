@@ -16,7 +16,7 @@ function listMoveKinds({ state, dialogue }: ReplyBuilder, reading: Reading): Mov
   if (!hasFlag(state, 'core')) return ['prompt'];
   if (hasFlag(state, 'yielded')) return ['question'];
 
-  // Nobody confides in someone who has just been rude to them.
+  // No cue follows a hostile or dismissive message.
   if (hasFlag(state, 'offended') || reading.flags.has('act:dismissive')) return ['pushback', 'question'];
 
   const followsPushback = dialogue.persona.moves.get(state.lastMoveId ?? '')?.kind === 'pushback';

@@ -64,7 +64,7 @@ function combineEvidence(
   isRecurring: boolean,
 ): Finding | undefined {
   // The scenario's own reading of a clause overrules the general act.
-  const getRivalScore = (clause: Clause): number =>
+  const getCompetingScore = (clause: Clause): number =>
     findings.intents.find(
       (finding) =>
         finding.clause === clause && finding.intent.kind !== kind && finding.intent.kind !== 'mistake',
@@ -72,7 +72,7 @@ function combineEvidence(
   const actFindings = clauses.flatMap((clause) =>
     clause.actScores.flatMap((actScore) =>
       actScore.act === act
-        ? [{ clause, score: actScore.score * (1 - Math.min(1, getRivalScore(clause)) / 2) }]
+        ? [{ clause, score: actScore.score * (1 - Math.min(1, getCompetingScore(clause)) / 2) }]
         : [],
     ),
   );

@@ -2,104 +2,68 @@ import { findFeatureIndex, type FeatureTable } from './featureTable.ts';
 import { encodeExamples, selectActiveFeatures, shuffleRows, type TrainingExample } from './trainingSet.ts';
 
 export interface TrainingOptions {
-  labelCount: number;
-  /** `softmax` makes the labels compete; `sigmoid` scores each label independently. */
-  activation: 'softmax' | 'sigmoid';
   epochCount: number;
   learningRate: number;
-  /** The share of features hidden in each update, which spreads weight beyond the most obvious word. */
+  /** The share of features hidden in each update. */
   dropoutRate: number;
-  /** Features that occur less often get no weights. Most occur once, so 2 saves over half of the memory. */
-  minFeatureCount?: number;
+  /** Features that occur less often get no weight. */
+  minFeatureCount: number;
 }
 
 export interface ClassifierWeights {
-  options: TrainingOptions;
+  dropoutRate: number;
   featureTable: FeatureTable;
   weights: Int16Array;
 }
 
-/** Returns one probability per label. */
-export type LinearClassifier = (features: readonly number[]) => number[];
+/** Returns the probability of the positive class. */
+type LinearClassifier = (features: readonly number[]) => number;
 
-/** Updates below this size are skipped; most labels of most examples need none. */
+/** Updates below this size are skipped; most examples need none. */
 const MIN_GRADIENT = 0.01;
 /** Weights are 16-bit fixed-point numbers with this many steps per unit. */
 const WEIGHT_SCALE = 512;
 const BIAS_INDEX = 0;
 
-/** Writes each label's probability for `featureIndexes` to `scores`. */
-function computeProbabilities(
-  weights: Int16Array,
-  featureIndexes: readonly number[],
-  scale: number,
-  isSoftmax: boolean,
-  scores: Float64Array,
-): void {
-  const labelCount = scores.length;
-  scores.fill(0);
-  for (const featureIndex of featureIndexes) {
-    const offset = featureIndex * labelCount;
-    for (let label = 0; label < labelCount; label++)
-      scores[label] = (scores[label] ?? 0) + (weights[offset + label] ?? 0);
-  }
-  let total = 0;
-  for (let label = 0; label < labelCount; label++)
-    total += scores[label] = Math.exp(((scores[label] ?? 0) * scale) / WEIGHT_SCALE);
-  for (let label = 0; label < labelCount; label++) {
-    const odds = scores[label] ?? 0;
-    scores[label] = odds / (isSoftmax ? total : odds + 1);
-  }
+function computeProbability(weightSum: number, scale: number): number {
+  return 1 / (1 + Math.exp((-weightSum * scale) / WEIGHT_SCALE));
 }
 
 export function createLinearClassifier({
-  options,
+  dropoutRate,
   featureTable,
   weights,
 }: ClassifierWeights): LinearClassifier {
-  const scores = new Float64Array(options.labelCount);
   return (features) => {
-    const featureIndexes = [BIAS_INDEX];
+    let weightSum = weights[BIAS_INDEX] ?? 0;
     for (const feature of features) {
       const featureIndex = findFeatureIndex(featureTable, feature);
-      if (featureIndex !== 0) featureIndexes.push(featureIndex);
+      if (featureIndex !== 0) weightSum += weights[featureIndex] ?? 0;
     }
-    const scale = Math.sqrt((1 - options.dropoutRate) / (features.length + 1));
-    computeProbabilities(weights, featureIndexes, scale, options.activation === 'softmax', scores);
-    const probabilities: number[] = [];
-    for (const score of scores) probabilities.push(score);
-    return probabilities;
+    return computeProbability(weightSum, Math.sqrt((1 - dropoutRate) / (features.length + 1)));
   };
 }
 
-/** Trains logistic regression on unit-length feature vectors by gradient descent. The same input gives the same model. */
+/** Trains logistic regression on unit-length feature vectors. An example with any label is positive. The same input gives the same model. */
 export function trainLinearClassifier(
   examples: Iterable<TrainingExample>,
-  options: TrainingOptions,
+  { epochCount, learningRate, dropoutRate, minFeatureCount }: TrainingOptions,
 ): ClassifierWeights {
-  const { labelCount, epochCount, learningRate, dropoutRate, minFeatureCount = 1 } = options;
-  const isSoftmax = options.activation === 'softmax';
   const { rows, featureTable, featureCount } = encodeExamples(examples, minFeatureCount);
-  const weights = new Int16Array((featureCount + 1) * labelCount);
-  const scores = new Float64Array(labelCount);
-
+  const weights = new Int16Array(featureCount + 1);
   for (let epoch = 0; epoch < epochCount; epoch++) {
     const stepSize = learningRate * (1 - epoch / epochCount) * WEIGHT_SCALE;
-
     for (const row of shuffleRows(rows, epoch)) {
-      const activeIndexes = [BIAS_INDEX, ...selectActiveFeatures(row, dropoutRate)];
+      const activeIndexes = selectActiveFeatures(row, dropoutRate);
+      activeIndexes.push(BIAS_INDEX);
       const scale = 1 / Math.sqrt(activeIndexes.length);
-      computeProbabilities(weights, activeIndexes, scale, isSoftmax, scores);
-      for (const label of row.labels)
-        scores[label] = (scores[label] ?? 0) - (isSoftmax ? 1 / row.labels.length : 1);
-      for (let label = 0; label < labelCount; label++) {
-        const gradient = scores[label] ?? 0;
-        if (Math.abs(gradient) < MIN_GRADIENT) continue;
-        const step = Math.round(gradient * stepSize * scale);
-        for (const index of activeIndexes)
-          weights[index * labelCount + label] = (weights[index * labelCount + label] ?? 0) - step;
-      }
+      let weightSum = 0;
+      for (const index of activeIndexes) weightSum += weights[index] ?? 0;
+      const gradient = computeProbability(weightSum, scale) - Number(row.labels.length > 0);
+      if (Math.abs(gradient) < MIN_GRADIENT) continue;
+      const step = Math.round(gradient * stepSize * scale);
+      for (const index of activeIndexes) weights[index] = (weights[index] ?? 0) - step;
     }
   }
-  return { options, featureTable, weights };
+  return { dropoutRate, featureTable, weights };
 }

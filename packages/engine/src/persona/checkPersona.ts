@@ -4,7 +4,7 @@ import { FRAME_FEATURES, parsePattern } from '../analysis/pattern.ts';
 import { parseSampleContext, parseSamples } from '../analysis/samples.ts';
 import { SHARED_CONCEPTS } from '../analysis/sharedConcepts.ts';
 import { compilePersona, type Line, type Persona } from './compilePersona.ts';
-import { CONVERSATION_FLAGS, EXCHANGE_FLAGS, listRequiredFlags, type Condition } from './condition.ts';
+import { CONVERSATION_FLAGS, EXCHANGE_FLAGS, listPositiveFlags, type Condition } from './condition.ts';
 import { personaScriptSchema, type PersonaScript } from './personaSchema.ts';
 
 type Problem = [field: string, message: string];
@@ -162,7 +162,7 @@ function checkCompleteness(persona: Persona): Problem[] {
 function checkSecrecy(persona: Persona): Problem[] {
   const { hiddenFactPhrases, coaching } = persona.script;
   const isEarly = ({ condition }: { condition: Condition }): boolean =>
-    !listRequiredFlags(condition).some((flag) => flag === 'disclosed' || flag === 'afterDisclosure');
+    !listPositiveFlags(condition).some((flag) => flag === 'disclosed' || flag === 'afterDisclosure');
   const moveHints = [...persona.moves.values()].filter(isEarly).flatMap((move) => move.hint ?? []);
   const texts = [
     ...[...persona.urgentHints, ...persona.generalHints, ...moveHints]

@@ -81,6 +81,6 @@ export function isSatisfied(condition: Condition, flagSet: FlagSet): boolean {
 }
 
 /** Returns the flags that can make `condition` true by being set. */
-export function listRequiredFlags(condition: Condition): string[] {
+export function listPositiveFlags(condition: Condition): string[] {
   return condition.terms.flatMap((term) => (term.isNegated ? [] : term.flags));
 }

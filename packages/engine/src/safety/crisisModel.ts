@@ -17,7 +17,7 @@ export function createCrisisModel(weights: ClassifierWeights): CrisisModel {
   return (tokens) => {
     let highestScore = 0;
     for (const window of listScoringWindows(tokens, findCues(tokens))) {
-      const [probability = 0] = classifyFeatures(extractFeatures(tokens, window));
+      const probability = classifyFeatures(extractFeatures(tokens, window));
       highestScore = Math.max(highestScore, probability - (window.cues.length > 0 ? 0 : MISSING_CUE_PENALTY));
     }
     return highestScore;

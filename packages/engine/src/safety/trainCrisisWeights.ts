@@ -13,8 +13,6 @@ import { countSafetyWords, createTextAnnotator } from './textAnnotator.ts';
 import { extractFeatures } from './windowFeatures.ts';
 
 const TRAINING_OPTIONS: TrainingOptions = {
-  labelCount: 1,
-  activation: 'sigmoid',
   epochCount: 12,
   learningRate: 2.5,
   dropoutRate: 0.3,
@@ -78,7 +76,7 @@ export function trainCrisisWeights(
     trainLinearClassifier(examples, { ...TRAINING_OPTIONS, epochCount: MINING_EPOCH_COUNT }),
   );
   const hardNegatives = ordinaryExamples.flatMap((example) => {
-    const [probability = 0] = classifyFeatures(example.features);
+    const probability = classifyFeatures(example.features);
     return HARD_NEGATIVE_THRESHOLDS.filter((threshold) => probability >= threshold).map(() => example);
   });
   return { wordCounts, classifier: trainLinearClassifier([...examples, ...hardNegatives], TRAINING_OPTIONS) };

@@ -2,9 +2,9 @@ import { CONFIDENCE } from '../analysis/messageAnalyzer.ts';
 import { findFailure, type DialogueEvent } from '../dialogue/applyReading.ts';
 import { createFlagSet } from '../dialogue/dialogue.ts';
 import { hasFlag } from '../dialogue/dialogueState.ts';
-import { selectFindings, type Finding, type FindingQuery } from '../dialogue/findings.ts';
+import { PROBE_QUERY, selectFindings, type Finding, type FindingQuery } from '../dialogue/findings.ts';
 import { findCoreIntents } from '../dialogue/reactions.ts';
-import { isSatisfied, listRequiredFlags, type Condition } from '../persona/condition.ts';
+import { isSatisfied, listPositiveFlags, type Condition } from '../persona/condition.ts';
 import type { Evidence, Replay, ReplayedExchange } from './replayConversation.ts';
 
 /** A shorter clause is quoted with its whole message, where that message is short too. */
@@ -30,7 +30,7 @@ function findEventSource(exchange: ReplayedExchange, event: DialogueEvent): Find
     case 'failure':
       return findFailure(reading);
     case 'disclosure':
-      return selectFindings(reading, { acts: ['openQuestion'], kinds: ['probe'] })[0];
+      return selectFindings(reading, PROBE_QUERY)[0];
     default:
       return reading.hold;
   }
@@ -64,7 +64,7 @@ export function listFindingEvidence(
   accepts?: (finding: Finding) => boolean,
 ): Evidence[] {
   return exchanges.flatMap((exchange) => {
-    const finding = selectFindings(exchange.reading.fresh, query).find(
+    const finding = selectFindings(exchange.reading.unrepeated, query).find(
       (candidate) => accepts?.(candidate) ?? true,
     );
     return finding && !exchange.events.has('hostility') ? [createEvidence(exchange, finding)] : [];
@@ -77,7 +77,7 @@ export function findConditionEvidence(
   condition: Condition,
 ): Evidence | undefined {
   if (!isSatisfied(condition, createFlagSet(finalState))) return undefined;
-  const flags = listRequiredFlags(condition);
+  const flags = listPositiveFlags(condition);
   const lastIndex = exchanges.findIndex(({ stateAfter }) =>
     isSatisfied(condition, createFlagSet(stateAfter)),
   );

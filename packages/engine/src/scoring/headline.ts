@@ -7,7 +7,7 @@ const COUNT_WORDS = ['once', 'twice', 'three times'];
 
 function describeConcession({ exchanges }: Replay): string {
   const heldCount = exchanges.find(({ events }) => events.has('concession'))?.stateAfter.heldCount ?? 0;
-  if (heldCount === 0) return 'You gave way early on';
+  if (heldCount === 0) return 'You gave way before you had held your ground';
   return `You held it ${COUNT_WORDS[heldCount - 1] ?? 'again and again'}, then left the door open`;
 }
 

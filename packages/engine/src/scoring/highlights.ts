@@ -17,6 +17,8 @@ interface Candidate extends Highlight {
 
 const NEUTRAL_CAPTION = 'One of your lines, for reference.';
 const IDEAL_QUOTE_LENGTH = 65;
+/** A shorter quote, such as "No", can occur in a hint by chance. */
+const MIN_COPIED_LENGTH = 12;
 const FAULT_ACTS: ReadonlySet<DialogueAct> = new Set([
   'attack',
   'dismissive',
@@ -38,9 +40,13 @@ const RANK = { ownWords: 100, praise: 10, otherTurn: 4, otherAxis: 1 };
 /** Whether the quote was copied from a hint that had been on offer by then. */
 export function isCopiedFromHint(replay: Replay, { exchange, quote }: Evidence): boolean {
   const text = stripFormatting(quote);
+  const message = stripFormatting(exchange.message);
   return replay.exchanges.slice(0, exchange.index + 1).some(({ hintLine }) => {
     const hintText = stripFormatting(hintLine);
-    return hintText.includes(text) || text.includes(hintText);
+    return (
+      (text.length >= MIN_COPIED_LENGTH && hintText.includes(text)) ||
+      (message.includes(hintText) && (hintText.includes(text) || text.includes(hintText)))
+    );
   });
 }
 

@@ -1,5 +1,6 @@
-import { splitReplySegments } from '@coach/domain/reply';
+import { removeStageDirections } from '@coach/domain/reply';
 import type { PrepCard } from '@coach/domain/scorecard';
+import { isHedged } from './hedging.ts';
 import { isCopiedFromHint } from './highlights.ts';
 import type { AxisResults } from './marks.ts';
 import type { Replay, ReplayedExchange } from './replayConversation.ts';
@@ -9,14 +10,6 @@ const MIN_OPENING_LENGTH = 25;
 
 function isReusable({ reading, events }: ReplayedExchange): boolean {
   return !reading.hostility && !reading.flags.has('act:dismissive') && !events.has('failure');
-}
-
-function removeStageDirections(text: string): string {
-  return (
-    splitReplySegments(text)
-      .flatMap((segment) => (segment.kind === 'speech' ? [segment.text] : []))
-      .join(' ') || text
-  );
 }
 
 function listPushbacks(replay: Replay): PrepCard['pushbacks'] {
@@ -32,7 +25,7 @@ function listPushbacks(replay: Replay): PrepCard['pushbacks'] {
     const suggestedAnswer = move.hint?.lines[0] ?? dialogue.persona.script.coaching.tips.hold.line;
     return [
       {
-        pushback: removeStageDirections(moveText),
+        pushback: removeStageDirections(moveText) || moveText,
         answer: isOwnAnswer ? exchange.message : suggestedAnswer,
         isOwnAnswer,
       },
@@ -45,7 +38,10 @@ export function buildPrepCard(replay: Replay, results: AxisResults): PrepCard {
   const { prepCard, tips } = replay.dialogue.persona.script.coaching;
   const core = results.clarity.criteria.find(({ id }) => id === 'unhedgedMessage')?.evidence;
   const isOwnOpening =
-    core !== undefined && isReusable(core.exchange) && core.quote.length >= MIN_OPENING_LENGTH;
+    core !== undefined &&
+    isReusable(core.exchange) &&
+    !isHedged({ ...core, quote: core.exchange.message }) &&
+    core.quote.length >= MIN_OPENING_LENGTH;
   return {
     ...prepCard,
     openingLine: isOwnOpening ? core.exchange.message : tips.coreMessage.line,

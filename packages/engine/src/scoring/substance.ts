@@ -5,7 +5,7 @@ const MIN_JARGON_MESSAGE_COUNT = 2;
 
 /**
  * Whether a recognised clause names something that belongs to this scenario. Where half of the messages
- * use stock coaching phrases, only a specific fact counts: one that is certain, past or has a number.
+ * use stock coaching phrases, only a specific fact counts: one that is past or has a number.
  */
 export function hasSubstance({ dialogue, exchanges }: Replay): boolean {
   const { specificConcepts } = dialogue.persona.script;
@@ -18,9 +18,7 @@ export function hasSubstance({ dialogue, exchanges }: Replay): boolean {
     reading.intents.some(
       ({ intent, clause, score }) =>
         score >= CONFIDENCE.inferred &&
-        (!needsFact ||
-          (intent.isSpecific &&
-            (clause.frame.isPast || /\d/.test(clause.frame.text) || score >= CONFIDENCE.explicit))) &&
+        (!needsFact || (intent.isSpecific && (clause.frame.isPast || /\d/.test(clause.frame.text)))) &&
         clause.conceptNames.some((name) => specificConcepts.includes(name)),
     ),
   );

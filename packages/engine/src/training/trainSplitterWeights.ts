@@ -40,8 +40,6 @@ export function trainSplitterWeights(
   tokenize: Tokenizer,
 ): ClassifierWeights {
   return trainLinearClassifier(generateGapExamples(generateMessages(scripts, tokenize)), {
-    labelCount: 1,
-    activation: 'sigmoid',
     epochCount: 2,
     learningRate: 0.8,
     dropoutRate: 0,

@@ -31,6 +31,12 @@ it.each([
   ['at tuesdays planning', 'Tuesday'],
   ['3 weeks on tuesday', 'three weeks on Tuesday'],
   ['monday EOD', 'Monday'],
+  ['four weeks from today', 'four weeks from today'],
+  ['two weeks friday', 'two weeks Friday'],
+  ['I was hoping we could meet Friday at 15:30', 'Friday at 15:30'],
+  ['no problem see you on Friday', 'Friday'],
+  ['look at 3 reports', undefined],
+  ['the other 2 may be late', undefined],
   ['I can’t do Friday', undefined],
   ['it was late on Thursday', undefined],
   ['you said it is due Friday', undefined],
@@ -53,6 +59,9 @@ it.each([
   ['I can’t very well say no', 'yes'],
   ['you can’t say no to them', undefined],
   ['that was a yes', 'yes'],
+  ['absolutely no way', 'no'],
+  ['of course I can’t do that', 'no'],
+  ['you said yes', undefined],
   ['okay', 'assent'],
 ])('reads the polarity of %j', (text, expected) => {
   expect(findAnswerPolarity([parseFrame(text).text])).toBe(expected);

@@ -1,7 +1,8 @@
+import { removeStageDirections } from '@coach/domain/reply';
 import * as Speech from 'expo-speech';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
-import { type CharacterVoice, removeStageDirections, type SpeechSynthesizer } from './speechSynthesizer.ts';
+import type { CharacterVoice, SpeechSynthesizer } from './speechSynthesizer.ts';
 
 /** Some native failures invoke no callback. The timeout is about twice the duration of the speech. */
 const BASE_TIMEOUT_MS = 5_000;

@@ -1,4 +1,3 @@
-import { splitReplySegments } from '@coach/domain/reply';
 import type { Scenario } from '@coach/domain/scenario';
 
 export type CharacterVoice = Scenario['character']['voice'];
@@ -11,11 +10,4 @@ export interface SpeechSynthesizer {
   speakReply: (replyText: string, voice: CharacterVoice) => Promise<void>;
   /** Await it before starting a recognition. */
   stopSpeaking: () => Promise<void>;
-}
-
-export function removeStageDirections(replyText: string): string {
-  return splitReplySegments(replyText)
-    .filter((segment) => segment.kind === 'speech')
-    .map((segment) => segment.text)
-    .join(' ');
 }
