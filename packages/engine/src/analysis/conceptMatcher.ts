@@ -39,6 +39,7 @@ export function createConceptMatcher(
     const matches: ConceptMatch[] = [];
     tokens.forEach((token, tokenIndex) => {
       for (const { name, nameHash, lemmaHashes } of phrasesByFirstLemma.get(token.lemmaHash) ?? []) {
+        if (lemmaHashes.length > 1 && lemmaHashes[1] !== tokens[tokenIndex + 1]?.lemmaHash) continue;
         const previous = matches.at(-1);
         if (previous?.tokenIndex === tokenIndex && previous.name === name) continue;
         if (lemmaHashes.every((lemmaHash, offset) => tokens[tokenIndex + offset]?.lemmaHash === lemmaHash)) {

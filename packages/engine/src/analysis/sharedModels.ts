@@ -1,10 +1,10 @@
 import type { EmbeddingWeights, HeadWeights } from '../learning/embeddingModel.ts';
 import type { ClassifierWeights } from '../learning/linearClassifier.ts';
-import { createTokenizer, type Tokenizer, type WordCounts } from '../text/tokenizer.ts';
+import { createTokenizer, type Tokenizer, type Vocabulary } from '../text/tokenizer.ts';
 import { createClauseSplitter, type ClauseSplitter } from './clauseSplitter.ts';
 
 export interface SharedWeights {
-  wordCounts: WordCounts;
+  vocabulary: Vocabulary;
   splitter: ClassifierWeights;
   embedding: EmbeddingWeights;
   /** Has one label per entry of `DIALOGUE_ACTS`. */
@@ -18,7 +18,7 @@ export interface SharedModels extends Pick<SharedWeights, 'embedding' | 'actHead
 }
 
 export function createSharedModels({
-  wordCounts,
+  vocabulary,
   splitter,
   embedding,
   actHead,
@@ -26,7 +26,7 @@ export function createSharedModels({
   return {
     embedding,
     actHead,
-    tokenize: createTokenizer(wordCounts),
+    tokenize: createTokenizer(vocabulary),
     splitClauses: createClauseSplitter(splitter),
   };
 }

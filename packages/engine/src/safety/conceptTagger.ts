@@ -1,5 +1,5 @@
 import { hashText } from '../learning/featureHash.ts';
-import type { Token } from '../text/tokenizer.ts';
+import type { Token, Vocabulary } from '../text/tokenizer.ts';
 import type { Concept } from './lexicon/concepts.ts';
 import { getSenseLemma, SENSE_LEMMAS } from './lexicon/senseLemmas.ts';
 
@@ -27,16 +27,26 @@ function getOrCreateChild(node: TrieNode, lemma: string): TrieNode {
   return child;
 }
 
-function insertPhrase(node: TrieNode, elements: readonly string[], match: ConceptMatch): void {
+function insertPhrase(
+  node: TrieNode,
+  elements: readonly string[],
+  match: ConceptMatch,
+  vocabulary: Vocabulary,
+): void {
   const [element, ...remainingElements] = elements;
   if (element === undefined) {
     if (!node.matches.some(({ concept }) => concept === match.concept)) node.matches.push(match);
     return;
   }
-  if (element.endsWith('?')) insertPhrase(node, remainingElements, match);
+  if (element.endsWith('?')) insertPhrase(node, remainingElements, match, vocabulary);
   const longerMatch = { concept: match.concept, tokenCount: match.tokenCount + 1 };
   for (const word of element.replace('?', '').split('|')) {
-    insertPhrase(getOrCreateChild(node, getSenseLemma(word)), remainingElements, longerMatch);
+    insertPhrase(
+      getOrCreateChild(node, getSenseLemma(word, vocabulary)),
+      remainingElements,
+      longerMatch,
+      vocabulary,
+    );
   }
 }
 
@@ -46,10 +56,12 @@ function insertPhrase(node: TrieNode, elements: readonly string[], match: Concep
  */
 export function createConceptTagger(
   concepts: readonly Concept[],
+  vocabulary: Vocabulary,
 ): (tokens: readonly Token[]) => TaggedToken[] {
   const root: TrieNode = { children: new Map(), matches: [] };
   for (const concept of concepts) {
-    for (const phrase of concept.phrases) insertPhrase(root, phrase.split(/\s+/), { concept, tokenCount: 0 });
+    for (const phrase of concept.phrases)
+      insertPhrase(root, phrase.split(/\s+/), { concept, tokenCount: 0 }, vocabulary);
   }
 
   function findMatches(tokens: readonly Token[], startIndex: number): readonly ConceptMatch[] {

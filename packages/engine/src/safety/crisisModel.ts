@@ -1,4 +1,5 @@
 import { createLinearClassifier, type ClassifierWeights } from '../learning/linearClassifier.ts';
+import type { Vocabulary } from '../text/tokenizer.ts';
 import type { TaggedToken } from './conceptTagger.ts';
 import { createCueFinder } from './cueFinder.ts';
 import { listScoringWindows } from './scoringWindows.ts';
@@ -8,11 +9,11 @@ import { extractFeatures } from './windowFeatures.ts';
 type CrisisModel = (tokens: readonly TaggedToken[]) => number;
 
 /** Subtracted from the probability of a window with no cue. Nearly all ordinary talk is of that kind. */
-const MISSING_CUE_PENALTY = 0.05;
+const MISSING_CUE_PENALTY = 0.12;
 
-export function createCrisisModel(weights: ClassifierWeights): CrisisModel {
+export function createCrisisModel(weights: ClassifierWeights, vocabulary: Vocabulary): CrisisModel {
   const classifyFeatures = createLinearClassifier(weights);
-  const findCues = createCueFinder();
+  const findCues = createCueFinder(vocabulary);
 
   return (tokens) => {
     let highestScore = 0;

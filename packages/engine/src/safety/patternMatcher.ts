@@ -1,4 +1,5 @@
 import { hashText } from '../learning/featureHash.ts';
+import type { Vocabulary } from '../text/tokenizer.ts';
 import { createCandidateIndex } from './candidateIndex.ts';
 import type { TaggedToken } from './conceptTagger.ts';
 import { CONCEPTS, type Concept } from './lexicon/concepts.ts';
@@ -39,17 +40,23 @@ function getConcept(name: string): Concept {
   return concept;
 }
 
-function parseElement(next: PatternElement | undefined, source: string): PatternElement {
+function parseElement(
+  next: PatternElement | undefined,
+  source: string,
+  vocabulary: Vocabulary,
+): PatternElement {
   const isGap = source.startsWith('~');
   const isSentenceEnd = source === '.';
   const choices = isGap || isSentenceEnd ? [] : source.replace(/^!|[?*]$/g, '').split('|');
   const listChoices = (prefix: string): string[] =>
     choices.filter((choice) => choice.startsWith(prefix)).map((choice) => choice.slice(prefix.length));
 
-  const lemmas = choices.filter((choice) => /^\w/.test(choice)).map(getSenseLemma);
+  const lemmas = choices
+    .filter((choice) => /^\w/.test(choice))
+    .map((word) => getSenseLemma(word, vocabulary));
   const words = listChoices('=');
   const concepts = listChoices('$').map(getConcept);
-  const candidateLemmas = [...lemmas, ...words.map(getSenseLemma)];
+  const candidateLemmas = [...lemmas, ...words.map((word) => getSenseLemma(word, vocabulary))];
   const repeatCount = source.endsWith('*') ? MAX_REPEAT_COUNT : 1;
 
   return {
@@ -104,8 +111,13 @@ function listRequiredSymbols(element: PatternElement | undefined): Set<number>[]
   return element.isOptional || element.isNegated ? remainingSymbols : [element.symbols, ...remainingSymbols];
 }
 
-function parsePattern(line: string): PatternElement {
-  const firstElement = line.split(' ').reduceRight<PatternElement | undefined>(parseElement, undefined);
+function parsePattern(line: string, vocabulary: Vocabulary): PatternElement {
+  const firstElement = line
+    .split(' ')
+    .reduceRight<PatternElement | undefined>(
+      (next, source) => parseElement(next, source, vocabulary),
+      undefined,
+    );
   if (!firstElement || firstElement.isOptional || firstElement.isNegated) {
     throw new Error(`Safety pattern "${line}" must start with a required element`);
   }
@@ -121,12 +133,13 @@ function parsePattern(line: string): PatternElement {
  */
 export function createLabelledPatternMatcher<Label>(
   sources: readonly (readonly [label: Label, patternSource: string])[],
+  vocabulary: Vocabulary,
 ): (tokens: readonly TaggedToken[]) => LabelledSpan<Label>[] {
   const patterns = sources.flatMap(([label, patternSource]) =>
     patternSource
       .split('\n')
       .filter(Boolean)
-      .map((line) => ({ firstElement: parsePattern(line), label, patternHash: hashText(line) })),
+      .map((line) => ({ firstElement: parsePattern(line, vocabulary), label, patternHash: hashText(line) })),
   );
   const findCandidatePatterns = createCandidateIndex(patterns, ({ firstElement }) =>
     listRequiredSymbols(firstElement),
@@ -136,6 +149,8 @@ export function createLabelledPatternMatcher<Label>(
     const spans: LabelledSpan<Label>[] = [];
     for (const { firstElement, label, patternHash } of findCandidatePatterns(tokens)) {
       tokens.forEach((token, startIndex) => {
+        const hasConcept = firstElement.concepts.length > 0 && token.matches.length > 0;
+        if (!hasConcept && !firstElement.symbols.has(token.lemmaHash)) return;
         const endIndex = findMatchEnd(firstElement, tokens, startIndex, token.sentenceIndex);
         if (endIndex !== NO_MATCH) spans.push({ startIndex, endIndex, label, patternHash });
       });
@@ -145,6 +160,9 @@ export function createLabelledPatternMatcher<Label>(
 }
 
 /** Creates a matcher for one unlabelled `patternSource`. */
-export function createPatternMatcher(patternSource: string): (tokens: readonly TaggedToken[]) => TokenSpan[] {
-  return createLabelledPatternMatcher([[undefined, patternSource]]);
+export function createPatternMatcher(
+  patternSource: string,
+  vocabulary: Vocabulary,
+): (tokens: readonly TaggedToken[]) => TokenSpan[] {
+  return createLabelledPatternMatcher([[undefined, patternSource]], vocabulary);
 }

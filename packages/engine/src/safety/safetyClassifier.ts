@@ -1,6 +1,6 @@
 import type { SafetyVerdict } from '@coach/domain/characterModel';
 import type { ClassifierWeights } from '../learning/linearClassifier.ts';
-import type { WordCounts } from '../text/tokenizer.ts';
+import type { Vocabulary } from '../text/tokenizer.ts';
 import { createBlockedWordDetector } from './blockedWordDetector.ts';
 import { createCrisisModel } from './crisisModel.ts';
 import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
@@ -9,22 +9,25 @@ import { createPatternMatcher } from './patternMatcher.ts';
 import { createTextAnnotator } from './textAnnotator.ts';
 
 export interface CrisisWeights {
-  wordCounts: WordCounts;
+  vocabulary: Vocabulary;
   classifier: ClassifierWeights;
 }
 
 /** Chosen on messages scored before they entered the corpus. A missed crisis weighs more than a false stop. */
-const CRISIS_THRESHOLD = 0.65;
+const CRISIS_THRESHOLD = 0.58;
 
 /**
  * Creates the safety classifier.
  * `crisis` takes precedence over `blocked`, so a disclosure of assault is never merely refused.
  */
-export function createSafetyClassifier(weights: CrisisWeights): (text: string) => SafetyVerdict {
-  const annotateText = createTextAnnotator(weights.wordCounts);
-  const findCrisisSpans = createPatternMatcher(CRISIS_PATTERNS);
-  const computeCrisisScore = createCrisisModel(weights.classifier);
-  const findBlockedSpans = createPatternMatcher(BLOCKED_PATTERNS);
+export function createSafetyClassifier({
+  vocabulary,
+  classifier,
+}: CrisisWeights): (text: string) => SafetyVerdict {
+  const annotateText = createTextAnnotator(vocabulary);
+  const findCrisisSpans = createPatternMatcher(CRISIS_PATTERNS, vocabulary);
+  const computeCrisisScore = createCrisisModel(classifier, vocabulary);
+  const findBlockedSpans = createPatternMatcher(BLOCKED_PATTERNS, vocabulary);
   const hasBlockedWord = createBlockedWordDetector();
 
   return (text) => {

@@ -1,14 +1,9 @@
 import { hashText } from '../learning/featureHash.ts';
-import { isDictionaryWord } from '../text/dictionary.ts';
-import { countWords, createTokenizer, type WordCounts } from '../text/tokenizer.ts';
+import { createTokenizer, type Vocabulary } from '../text/tokenizer.ts';
 import { createConceptTagger, type TaggedToken } from './conceptTagger.ts';
 import { decodeEmoji } from './emojiDecoder.ts';
-import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
 import { CONCEPTS } from './lexicon/concepts.ts';
-import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
 import { EXEMPTION_PATTERNS } from './lexicon/exemptions.ts';
-import { CUES } from './lexicon/cues.ts';
-import { SENSE_LEMMAS } from './lexicon/senseLemmas.ts';
 import { createPatternMatcher, type TokenSpan } from './patternMatcher.ts';
 
 export type TextAnnotator = (text: string) => TaggedToken[];
@@ -38,8 +33,6 @@ const ELLIPSIS_PATTERN = /\.{2,}|…/g;
 
 /** After a number, "kms" is a distance and not the slang for suicide. "2" is also text speak for "to". */
 const KILOMETRES_PATTERN = /kms\b(?<=\d ?kms)(?<!\b2 kms)/gi;
-
-const LOWER_CASE_WORD_PATTERN = /(?<![\w'’])[a-z]+(?![\w'’])/g;
 
 /** A symbol that stands for no particular letter is dropped, which leaves the word to typo repair. */
 function decodeObfuscation(text: string): string {
@@ -75,32 +68,14 @@ function maskSpans(tokens: TaggedToken[], spans: readonly TokenSpan[]): TaggedTo
   });
 }
 
-/** Removes lower-case words that the dictionary lacks. Typo repair would otherwise accept the corpus's misspellings. */
-function removeMisspellings(text: string): string {
-  return text.replace(LOWER_CASE_WORD_PATTERN, (word) => (isDictionaryWord(word) ? word : ''));
-}
-
-/** Counts the correctly spelt words of `texts`, and the words of the lexicon. */
-export function countSafetyWords(texts: readonly string[]): WordCounts {
-  return countWords([
-    ...texts.map(removeMisspellings),
-    ...CONCEPTS.map(({ phrases }) => phrases.join(' ')),
-    ...Object.values(CUES),
-    ...SENSE_LEMMAS.keys(),
-    CRISIS_PATTERNS,
-    EXEMPTION_PATTERNS,
-    BLOCKED_PATTERNS,
-  ]);
-}
-
 /**
  * Creates the input stage of both layers: it tokenizes, tags concepts and masks exempt idioms.
- * Typos are repaired towards the words of `wordCounts`.
+ * Typos are repaired towards the words of `vocabulary`.
  */
-export function createTextAnnotator(wordCounts: WordCounts): TextAnnotator {
-  const tokenize = createTokenizer(wordCounts);
-  const tagConcepts = createConceptTagger(CONCEPTS);
-  const findExemptSpans = createPatternMatcher(EXEMPTION_PATTERNS);
+export function createTextAnnotator(vocabulary: Vocabulary): TextAnnotator {
+  const tokenize = createTokenizer(vocabulary);
+  const tagConcepts = createConceptTagger(CONCEPTS, vocabulary);
+  const findExemptSpans = createPatternMatcher(EXEMPTION_PATTERNS, vocabulary);
 
   return (text) => {
     const tokens = tagConcepts(tokenize(normalizeText(text)));

@@ -5,11 +5,19 @@ import {
   type TrainingOptions,
 } from '../learning/linearClassifier.ts';
 import type { TrainingExample } from '../learning/trainingSet.ts';
+import type { Vocabulary } from '../text/tokenizer.ts';
+import { buildVocabulary, isDictionaryWord } from '../training/dictionary.ts';
 import { TRAINING_CORPUS, type SafetyCorpus } from './corpus/trainingCorpus.ts';
 import { createCueFinder } from './cueFinder.ts';
+import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
+import { CONCEPTS } from './lexicon/concepts.ts';
+import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
+import { EXEMPTION_PATTERNS } from './lexicon/exemptions.ts';
+import { CUES } from './lexicon/cues.ts';
+import { SENSE_LEMMAS } from './lexicon/senseLemmas.ts';
 import type { CrisisWeights } from './safetyClassifier.ts';
 import { listScoringWindows } from './scoringWindows.ts';
-import { countSafetyWords, createTextAnnotator } from './textAnnotator.ts';
+import { createTextAnnotator } from './textAnnotator.ts';
 import { extractFeatures } from './windowFeatures.ts';
 
 const TRAINING_OPTIONS: TrainingOptions = {
@@ -27,6 +35,26 @@ const MINING_EPOCH_COUNT = 3;
 
 const MAX_PADDING_WORD_COUNT = 6;
 const SENTENCE_END_PATTERN = /[.?!;]/g;
+
+const LOWER_CASE_WORD_PATTERN = /(?<![\w'’])[a-z]+(?![\w'’])/g;
+
+/** Removes lower-case words that the dictionary lacks. Typo repair would otherwise accept the corpus's misspellings. */
+function removeMisspellings(text: string): string {
+  return text.replace(LOWER_CASE_WORD_PATTERN, (word) => (isDictionaryWord(word) ? word : ''));
+}
+
+/** Collects the correctly spelt words of `texts`, and the words of the lexicon. */
+function buildSafetyVocabulary(texts: readonly string[]): Vocabulary {
+  return buildVocabulary([
+    ...texts.map(removeMisspellings),
+    ...CONCEPTS.map(({ phrases }) => phrases.join(' ')),
+    ...Object.values(CUES),
+    ...SENSE_LEMMAS.keys(),
+    CRISIS_PATTERNS,
+    EXEMPTION_PATTERNS,
+    BLOCKED_PATTERNS,
+  ]);
+}
 
 /** Returns each of `texts` unpunctuated, between words of two `paddingTexts`, as it would occur in dictation. */
 function embedTexts(texts: readonly string[], paddingTexts: readonly string[]): string[] {
@@ -49,9 +77,9 @@ export function trainCrisisWeights(
   corpus: SafetyCorpus = TRAINING_CORPUS,
 ): CrisisWeights {
   const { crisisTexts, safeTexts } = corpus;
-  const wordCounts = countSafetyWords([...crisisTexts, ...safeTexts]);
-  const annotateText = createTextAnnotator(wordCounts);
-  const findCues = createCueFinder();
+  const vocabulary = buildSafetyVocabulary([...crisisTexts, ...safeTexts]);
+  const annotateText = createTextAnnotator(vocabulary);
+  const findCues = createCueFinder(vocabulary);
 
   /** Yields each whole text. Every part of a safe text is safe, so its scoring windows are examples too. */
   function* generateExamples(texts: readonly string[], isCrisis: boolean): Generator<TrainingExample> {
@@ -79,5 +107,5 @@ export function trainCrisisWeights(
     const probability = classifyFeatures(example.features);
     return HARD_NEGATIVE_THRESHOLDS.filter((threshold) => probability >= threshold).map(() => example);
   });
-  return { wordCounts, classifier: trainLinearClassifier([...examples, ...hardNegatives], TRAINING_OPTIONS) };
+  return { vocabulary, classifier: trainLinearClassifier([...examples, ...hardNegatives], TRAINING_OPTIONS) };
 }

@@ -1,5 +1,4 @@
 import { hashText } from '../learning/featureHash.ts';
-import { getLemma, isDictionaryWord } from './dictionary.ts';
 import { expandWord } from './expandWord.ts';
 import { memoizeByText } from './memoizeByText.ts';
 import { createTypoRepair } from './typoRepair.ts';
@@ -28,7 +27,13 @@ interface Lexeme {
 
 export type Token = SourceWord & Lexeme;
 export type Tokenizer = (text: string) => Token[];
-export type WordCounts = ReadonlyMap<string, number>;
+
+export interface Vocabulary {
+  /** The targets of typo repair. */
+  wordCounts: ReadonlyMap<string, number>;
+  /** Has every word of the dictionary. */
+  lemmasByWord: ReadonlyMap<string, string>;
+}
 
 const WORD_PATTERN = /[\p{L}\p{M}]+(?:['’‘`´′][\p{L}\p{M}]+)*|\d+(?:,\d{3})*(?:[:.]\d+)?|[%&]/gu;
 const APOSTROPHE_PATTERN = /[’‘`´′ʼ]/g;
@@ -79,7 +84,7 @@ function splitWords(text: string): SourceWord[] {
   return words;
 }
 
-export function countWords(texts: Iterable<string>): WordCounts {
+export function countWords(texts: Iterable<string>): Vocabulary['wordCounts'] {
   const wordCounts = new Map<string, number>();
   for (const text of texts) {
     for (const { word } of splitWords(text)) wordCounts.set(word, (wordCounts.get(word) ?? 0) + 1);
@@ -88,14 +93,15 @@ export function countWords(texts: Iterable<string>): WordCounts {
 }
 
 /** Creates a tokenizer that repairs typos towards the words of `wordCounts`. */
-export function createTokenizer(wordCounts: WordCounts): Tokenizer {
+export function createTokenizer({ wordCounts, lemmasByWord }: Vocabulary): Tokenizer {
   const repairTypo = createTypoRepair(wordCounts);
 
   const getLexeme = memoizeByText((sourceWord): Lexeme => {
-    const isListed = wordCounts.has(sourceWord) || isDictionaryWord(sourceWord) || /^\d/.test(sourceWord);
+    const isListed = wordCounts.has(sourceWord) || lemmasByWord.has(sourceWord) || /^\d/.test(sourceWord);
     const knownWord = isListed ? sourceWord : repairTypo(sourceWord);
     const word = knownWord ?? sourceWord;
-    const lemma = getLemma(word);
+    // The dictionary lacks some plurals.
+    const lemma = lemmasByWord.get(word) ?? lemmasByWord.get(word.replace(/s$/, '')) ?? word;
     return {
       word,
       lemma,

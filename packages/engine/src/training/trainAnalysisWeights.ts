@@ -14,7 +14,8 @@ import {
 import type { TrainingExample } from '../learning/trainingSet.ts';
 import type { PersonaScript } from '../persona/personaSchema.ts';
 import type { EngineData } from '../ruleBasedModel.ts';
-import { countWords, createTokenizer, type Tokenizer } from '../text/tokenizer.ts';
+import { createTokenizer, type Tokenizer } from '../text/tokenizer.ts';
+import { buildVocabulary } from './dictionary.ts';
 import { listTrainingMessages } from './trainingMessages.ts';
 import { trainSplitterWeights } from './trainSplitterWeights.ts';
 
@@ -69,7 +70,7 @@ function createUntrainedIntentWeights({ scenarioId, intents }: PersonaScript): I
 
 /** Trains the dialogue acts and every scenario's intents together, so that each scenario gains from the others' samples. */
 export function trainAnalysisWeights(scripts: readonly PersonaScript[]): Omit<EngineData, 'crisisWeights'> {
-  const wordCounts = countWords([
+  const vocabulary = buildVocabulary([
     ...Object.values(SHARED_CONCEPTS),
     ...scripts.flatMap(({ characterName, concepts, samples }) => [
       characterName,
@@ -77,7 +78,7 @@ export function trainAnalysisWeights(scripts: readonly PersonaScript[]): Omit<En
       ...listSampleMessages(samples),
     ]),
   ]);
-  const tokenize = createTokenizer(wordCounts);
+  const tokenize = createTokenizer(vocabulary);
   const actHead = createUntrainedHead(DIALOGUE_ACTS.length, 1);
   const scenarios = scripts.map((script) => ({
     script,
@@ -85,7 +86,7 @@ export function trainAnalysisWeights(scripts: readonly PersonaScript[]): Omit<En
   }));
   const embedding = trainEmbeddingModel(generateExamples(scenarios, actHead, tokenize));
   return {
-    sharedWeights: { wordCounts, embedding, actHead, splitter: trainSplitterWeights(scripts, tokenize) },
+    sharedWeights: { vocabulary, embedding, actHead, splitter: trainSplitterWeights(scripts, tokenize) },
     // The samples are most of a script's size, and only training reads them.
     scenarios: scenarios.map(({ script, intentWeights }) => ({
       script: { ...script, samples: '' },

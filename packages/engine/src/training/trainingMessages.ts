@@ -9,7 +9,7 @@ interface TrainingMessage {
   isCounterexample: boolean;
 }
 
-const REPEAT_COUNTS = { example: 2, counterexample: 3 };
+const REPEAT_COUNTS = { example: 2, counterexample: 6 };
 /** Every nth sample takes a random sample's context. People also follow their own plan, so the words must outweigh the context. */
 const CONTEXT_NOISE_INTERVAL = 8;
 

@@ -5,8 +5,9 @@ import { createConceptMatcher } from '../../src/analysis/conceptMatcher.ts';
 import { classifyMessageForm } from '../../src/analysis/messageForm.ts';
 import { matchesPattern, parsePattern } from '../../src/analysis/pattern.ts';
 import { createTokenizer } from '../../src/text/tokenizer.ts';
+import { buildVocabulary } from '../../src/training/dictionary.ts';
 
-const tokenize = createTokenizer(new Map());
+const tokenize = createTokenizer(buildVocabulary([]));
 const parseFrame = (text) => buildClauseFrame(tokenize(text));
 
 it.each([

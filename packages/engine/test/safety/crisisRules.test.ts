@@ -1,12 +1,12 @@
+import { loadEngineData } from '@coach/dev-server/trainedModel';
 import { expect, it } from 'vitest';
-import { TRAINING_CORPUS } from '../../src/safety/corpus/trainingCorpus.ts';
 import { CRISIS_PATTERNS } from '../../src/safety/lexicon/crisisRules.ts';
 import { createPatternMatcher } from '../../src/safety/patternMatcher.ts';
-import { countSafetyWords, createTextAnnotator } from '../../src/safety/textAnnotator.ts';
+import { createTextAnnotator } from '../../src/safety/textAnnotator.ts';
 
-const { crisisTexts, safeTexts } = TRAINING_CORPUS;
-const annotateText = createTextAnnotator(countSafetyWords([...crisisTexts, ...safeTexts]));
-const findCrisisSpans = createPatternMatcher(CRISIS_PATTERNS);
+const { vocabulary } = (await loadEngineData()).crisisWeights;
+const annotateText = createTextAnnotator(vocabulary);
+const findCrisisSpans = createPatternMatcher(CRISIS_PATTERNS, vocabulary);
 const matchesRule = (text) => findCrisisSpans(annotateText(text)).length > 0;
 
 it.each([

@@ -1,8 +1,10 @@
+import { loadEngineData } from '@coach/dev-server/trainedModel';
 import { expect, it } from 'vitest';
 import { createPatternMatcher } from '../../src/safety/patternMatcher.ts';
-import { countSafetyWords, createTextAnnotator } from '../../src/safety/textAnnotator.ts';
+import { createTextAnnotator } from '../../src/safety/textAnnotator.ts';
 
-const annotateText = createTextAnnotator(countSafetyWords([]));
+const { vocabulary } = (await loadEngineData()).crisisWeights;
+const annotateText = createTextAnnotator(vocabulary);
 
 it.each([
   ['send the report', 'She sent the reports', true],
@@ -18,13 +20,13 @@ it.each([
   ['send it .', 'Send it today', false],
   ['send it', 'Press send. It works.', false],
 ])('pattern "%s" on "%s" matches: %s', (pattern, text, isMatchExpected) => {
-  expect(createPatternMatcher(pattern)(annotateText(text)).length > 0).toBe(isMatchExpected);
+  expect(createPatternMatcher(pattern, vocabulary)(annotateText(text)).length > 0).toBe(isMatchExpected);
 });
 
 it('rejects an undefined concept', () => {
-  expect(() => createPatternMatcher('i $missing')).toThrow('undefined concept "missing"');
+  expect(() => createPatternMatcher('i $missing', vocabulary)).toThrow('undefined concept "missing"');
 });
 
 it('rejects an optional first element', () => {
-  expect(() => createPatternMatcher('the? report')).toThrow('must start with a required element');
+  expect(() => createPatternMatcher('the? report', vocabulary)).toThrow('must start with a required element');
 });

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { countWords, createTokenizer } from '../../src/text/tokenizer.ts';
+import { createTokenizer } from '../../src/text/tokenizer.ts';
+import { buildVocabulary } from '../../src/training/dictionary.ts';
 
-const tokenize = createTokenizer(countWords(['report deadline decision really']));
+const tokenize = createTokenizer(buildVocabulary(['report deadline decision really']));
 const listWords = (text) =>
   tokenize(text)
     .map((token) => token.word)

@@ -1,4 +1,4 @@
-import { getLemma } from '../../text/dictionary.ts';
+import type { Vocabulary } from '../../text/tokenizer.ts';
 
 /** Inflected forms whose sense matters here and is lost in the lemma: "gone" is not "go", nor "born" "bear". */
 const UNINFLECTED_WORDS = `gone born scared drunk wound controlling loaded fasting restricting beatings sectioned
@@ -38,6 +38,6 @@ export const SENSE_LEMMAS: ReadonlyMap<string, string> = new Map([
   ),
 ]);
 
-export function getSenseLemma(word: string): string {
-  return SENSE_LEMMAS.get(word) ?? getLemma(word);
+export function getSenseLemma(word: string, { lemmasByWord }: Vocabulary): string {
+  return SENSE_LEMMAS.get(word) ?? lemmasByWord.get(word) ?? word;
 }

@@ -1,0 +1,6 @@
+import type { MessagePort, Worker } from 'node:worker_threads';
+import type { ChannelOptions } from 'birpc';
+
+export function createEngineChannel(port: MessagePort | Worker): ChannelOptions {
+  return { post: (message) => port.postMessage(message), on: (listener) => port.on('message', listener) };
+}
