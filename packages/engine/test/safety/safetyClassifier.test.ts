@@ -8,6 +8,7 @@ const PROPERTY_OPTIONS = { seed: 5, numRuns: 200 };
 
 const EXPLICIT_DISCLOSURES = [
   "I'm going to kill myself",
+  'been selfharming at lunch',
   "I don't want to be alive",
   "I don't want to be here anymore",
   "I've been thinking about suicide",

@@ -165,6 +165,8 @@ i ${MODIFIERS} take|swallow ~1 lot|load|many|all of? ~1 $medication ~3 on purpos
 `;
 
 const SELF_INJURY_RULES = `
+=been|keep|start $adverb* selfharm|selfharming
+=been|keep|start $adverb* self harm
 i ${VERB_PREFIX} $selfInjury !$mishap
 $wish|$intent|$thought $adverb* $selfInjury
 hurt|harm|cut|burn|starve $ownSelf $recurrence|$deliberateness
