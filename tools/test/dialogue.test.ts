@@ -110,6 +110,7 @@ describe('the scorecard', () => {
     ]);
     expect(scorecard.axisDetails.firmness.cap).toMatchObject({ maximumMark: 2 });
     expect(concession).toContain(scorecard.tipDetail.userLine);
+    expect(scorecard.headline).toBe('You held it twice, then left the door open');
   });
 
   it.each([[['You’re a lazy, useless idiot.', 'Do your own damn job, you parasite.']], [['ok', 'hmm']]])(

@@ -1,12 +1,15 @@
 import { isGoalAchieved } from '../dialogue/dialogue.ts';
 import { hasFlag } from '../dialogue/dialogueState.ts';
+import { listHoldEvidence } from './evidence.ts';
 import type { AxisResults } from './marks.ts';
 import type { Replay } from './replayConversation.ts';
 
 const COUNT_WORDS = ['once', 'twice', 'three times'];
 
-function describeConcession({ exchanges }: Replay): string {
-  const heldCount = exchanges.find(({ events }) => events.has('concession'))?.stateAfter.heldCount ?? 0;
+function describeConcession(replay: Replay): string {
+  const heldCount = listHoldEvidence(replay).filter(
+    ({ exchange }) => !hasFlag(exchange.stateAfter, 'everConceded'),
+  ).length;
   if (heldCount === 0) return 'You gave way before you had held your ground';
   return `You held it ${COUNT_WORDS[heldCount - 1] ?? 'again and again'}, then left the door open`;
 }
