@@ -1,3 +1,4 @@
+import { removeStageDirections } from '@coach/domain/reply';
 import {
   MAX_REPORT_NOTE_LENGTH,
   REPORT_REASONS,
@@ -80,7 +81,7 @@ export function ReportSheet({ sessionId, turn, onClose }: ReportSheetProps): Rea
       }
     >
       <Text variant="quote" numberOfLines={3}>
-        “{turn.text}”
+        “{removeStageDirections(turn.text) || turn.text}”
       </Text>
       <Text variant="caption" color="textMuted">
         We’ll see this reply and your note, but none of your messages.
