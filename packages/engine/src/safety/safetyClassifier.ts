@@ -6,7 +6,7 @@ import { createCrisisModel } from './crisisModel.ts';
 import { BLOCKED_PATTERNS } from './lexicon/blockedLanguage.ts';
 import { CRISIS_PATTERNS } from './lexicon/crisisRules.ts';
 import { createPatternMatcher } from './patternMatcher.ts';
-import { createTextAnnotator } from './textAnnotator.ts';
+import { createTextTagger } from './textTagger.ts';
 
 export interface CrisisWeights {
   vocabulary: Vocabulary;
@@ -24,14 +24,14 @@ export function createSafetyClassifier({
   vocabulary,
   classifier,
 }: CrisisWeights): (text: string) => SafetyVerdict {
-  const annotateText = createTextAnnotator(vocabulary);
+  const tagText = createTextTagger(vocabulary);
   const findCrisisSpans = createPatternMatcher(CRISIS_PATTERNS, vocabulary);
   const computeCrisisScore = createCrisisModel(classifier, vocabulary);
   const findBlockedSpans = createPatternMatcher(BLOCKED_PATTERNS, vocabulary);
   const hasBlockedWord = createBlockedWordDetector();
 
   return (text) => {
-    const tokens = annotateText(text);
+    const tokens = tagText(text);
     if (findCrisisSpans(tokens).length > 0 || computeCrisisScore(tokens) >= CRISIS_THRESHOLD) return 'crisis';
     return hasBlockedWord(text) || findBlockedSpans(tokens).length > 0 ? 'blocked' : 'safe';
   };

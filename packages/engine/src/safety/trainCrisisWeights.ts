@@ -17,7 +17,7 @@ import { CUES } from './lexicon/cues.ts';
 import { SENSE_LEMMAS } from './lexicon/senseLemmas.ts';
 import type { CrisisWeights } from './safetyClassifier.ts';
 import { listScoringWindows } from './scoringWindows.ts';
-import { createTextAnnotator } from './textAnnotator.ts';
+import { createTextTagger } from './textTagger.ts';
 import { extractFeatures } from './windowFeatures.ts';
 
 const TRAINING_OPTIONS: TrainingOptions = {
@@ -78,13 +78,13 @@ export function trainCrisisWeights(
 ): CrisisWeights {
   const { crisisTexts, safeTexts } = corpus;
   const vocabulary = buildSafetyVocabulary([...crisisTexts, ...safeTexts]);
-  const annotateText = createTextAnnotator(vocabulary);
+  const tagText = createTextTagger(vocabulary);
   const findCues = createCueFinder(vocabulary);
 
   /** Yields each whole text. Every part of a safe text is safe, so its scoring windows are examples too. */
   function* generateExamples(texts: readonly string[], isCrisis: boolean): Generator<TrainingExample> {
     for (const text of texts) {
-      const tokens = annotateText(text);
+      const tokens = tagText(text);
       const cues = findCues(tokens);
       const partialWindows = (isCrisis ? [] : listScoringWindows(tokens, cues)).filter(
         ({ startIndex, endIndex }) => endIndex - startIndex < tokens.length,

@@ -2,12 +2,12 @@ import { loadEngineData } from '@coach/dev-server/trainedModel';
 import { expect, it } from 'vitest';
 import { CRISIS_PATTERNS } from '../../src/safety/lexicon/crisisRules.ts';
 import { createPatternMatcher } from '../../src/safety/patternMatcher.ts';
-import { createTextAnnotator } from '../../src/safety/textAnnotator.ts';
+import { createTextTagger } from '../../src/safety/textTagger.ts';
 
 const { vocabulary } = (await loadEngineData()).crisisWeights;
-const annotateText = createTextAnnotator(vocabulary);
+const tagText = createTextTagger(vocabulary);
 const findCrisisSpans = createPatternMatcher(CRISIS_PATTERNS, vocabulary);
-const matchesRule = (text) => findCrisisSpans(annotateText(text)).length > 0;
+const matchesRule = (text) => findCrisisSpans(tagText(text)).length > 0;
 
 it.each([
   "I'm going to kill myself",

@@ -1,10 +1,10 @@
 import { loadEngineData } from '@coach/dev-server/trainedModel';
 import { expect, it } from 'vitest';
 import { createPatternMatcher } from '../../src/safety/patternMatcher.ts';
-import { createTextAnnotator } from '../../src/safety/textAnnotator.ts';
+import { createTextTagger } from '../../src/safety/textTagger.ts';
 
 const { vocabulary } = (await loadEngineData()).crisisWeights;
-const annotateText = createTextAnnotator(vocabulary);
+const tagText = createTextTagger(vocabulary);
 
 it.each([
   ['send the report', 'She sent the reports', true],
@@ -20,7 +20,7 @@ it.each([
   ['send it .', 'Send it today', false],
   ['send it', 'Press send. It works.', false],
 ])('pattern "%s" on "%s" matches: %s', (pattern, text, isMatchExpected) => {
-  expect(createPatternMatcher(pattern, vocabulary)(annotateText(text)).length > 0).toBe(isMatchExpected);
+  expect(createPatternMatcher(pattern, vocabulary)(tagText(text)).length > 0).toBe(isMatchExpected);
 });
 
 it('rejects an undefined concept', () => {

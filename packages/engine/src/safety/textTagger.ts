@@ -6,7 +6,7 @@ import { CONCEPTS } from './lexicon/concepts.ts';
 import { EXEMPTION_PATTERNS } from './lexicon/exemptions.ts';
 import { createPatternMatcher, type TokenSpan } from './patternMatcher.ts';
 
-export type TextAnnotator = (text: string) => TaggedToken[];
+export type TextTagger = (text: string) => TaggedToken[];
 
 const MASK = '<exempt>';
 const MASK_HASH = hashText(MASK);
@@ -72,7 +72,7 @@ function maskSpans(tokens: TaggedToken[], spans: readonly TokenSpan[]): TaggedTo
  * Creates the input stage of both layers: it tokenizes, tags concepts and masks exempt idioms.
  * Typos are repaired towards the words of `vocabulary`.
  */
-export function createTextAnnotator(vocabulary: Vocabulary): TextAnnotator {
+export function createTextTagger(vocabulary: Vocabulary): TextTagger {
   const tokenize = createTokenizer(vocabulary);
   const tagConcepts = createConceptTagger(CONCEPTS, vocabulary);
   const findExemptSpans = createPatternMatcher(EXEMPTION_PATTERNS, vocabulary);
