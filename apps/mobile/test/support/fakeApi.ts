@@ -16,11 +16,11 @@ export function createFakeApi(handlers) {
     routeNames.map((name) => [name, jest.fn(handlers[name] ?? rejectWith('not_found'))]),
   );
 
-  async function transport(route, parts) {
+  async function sendRequest(route, parts) {
     route.body?.parse(parts.body);
     const response = await api[routeNames.find((name) => routes[name] === route)](parts);
     return route.response?.parse(response);
   }
 
-  return { api, transport };
+  return { api, transport: sendRequest };
 }

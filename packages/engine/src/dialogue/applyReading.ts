@@ -4,7 +4,7 @@ import { isSatisfied } from '../persona/condition.ts';
 import { STATEMENT_KINDS } from '../persona/personaSchema.ts';
 import { createFlagSet, DIFFICULTY_SETTINGS, type Dialogue } from './dialogue.ts';
 import { clearFlags, hasFlag, setFlags, type DialogueState } from './dialogueState.ts';
-import { ACKNOWLEDGEMENT_QUERY, PROBE_QUERY, selectFindings, type Finding } from './findings.ts';
+import { ACKNOWLEDGEMENT_QUERY, getActScore, PROBE_QUERY, selectFindings, type Finding } from './findings.ts';
 import type { Reading } from './readMessage.ts';
 
 /** A change that a message causes. Replies and marks both derive from these. */
@@ -148,7 +148,7 @@ function applyProgress(
 
   const hasTestedUser =
     state.pushbackCount >= REQUIRED_PUSHBACK_COUNT && state.cueCount >= REQUIRED_CUE_COUNT;
-  const isHedged = (reading.acts.get('hedge')?.score ?? 0) >= CONFIDENCE.explicit;
+  const isHedged = getActScore(reading, 'hedge') >= CONFIDENCE.explicit;
   const isInsisting =
     !isHedged &&
     (reading.flags.has('holds') || newStatementCount > 0 || reading.flags.has('act:agreementCheck'));

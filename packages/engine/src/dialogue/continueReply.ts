@@ -3,6 +3,7 @@ import type { Line } from '../persona/compilePersona.ts';
 import { isSatisfied, listPositiveFlags } from '../persona/condition.ts';
 import { isGoalAchieved } from './dialogue.ts';
 import { hasFlag, setFlags } from './dialogueState.ts';
+import { getActScore } from './findings.ts';
 import type { Exchange, Reaction } from './reactions.ts';
 import type { ReplyBuilder } from './replyBuilder.ts';
 import { isMoveAvailable, selectMove } from './selectMove.ts';
@@ -65,8 +66,7 @@ export function continueReply(
   if (nextMove && isMoveAvailable(builder, nextMove) && builder.addMove(nextMove)) return;
   if (FINAL_SOURCES.has(source) || builder.wordCount > MAX_WORD_COUNT_BEFORE_MOVE) return;
   if (isGoalAchieved(persona, state) && addReadBack(builder)) return;
-  const isLeaving =
-    (reading.acts.get('closing')?.score ?? 0) >= CONFIDENCE.explicit && !hasFlag(state, 'yielded');
+  const isLeaving = getActScore(reading, 'closing') >= CONFIDENCE.explicit && !hasFlag(state, 'yielded');
   if (isLeaving || line?.next === 'none' || state.replyFlags.includes('afterCue')) return;
 
   const { pendingMove } = reading;

@@ -66,19 +66,38 @@ function findClauseIntents(persona: Persona, state: DialogueState, clause: Claus
   );
 }
 
-/** Returns the strongest finding for each act, and the intents in message order. */
-export function collectFindings(
-  persona: Persona,
-  state: DialogueState,
-  clauses: readonly Clause[],
-): Findings {
+function collectActs(clauses: readonly Clause[]): Findings['acts'] {
   const acts = new Map<DialogueAct, Finding>();
   for (const clause of clauses) {
     for (const { act, score } of clause.actScores) {
       if (score > (acts.get(act)?.score ?? 0)) acts.set(act, { clause, score });
     }
   }
-  return { acts, intents: clauses.flatMap((clause) => findClauseIntents(persona, state, clause)) };
+  return acts;
+}
+
+/** Returns the strongest finding for each act, and the intents in message order. */
+export function collectFindings(
+  persona: Persona,
+  state: DialogueState,
+  clauses: readonly Clause[],
+): Findings {
+  return {
+    acts: collectActs(clauses),
+    intents: clauses.flatMap((clause) => findClauseIntents(persona, state, clause)),
+  };
+}
+
+/** Returns the findings of `clauses`, a subset of those from which `findings` were collected. */
+export function restrictFindings(findings: Findings, clauses: readonly Clause[]): Findings {
+  return {
+    acts: collectActs(clauses),
+    intents: findings.intents.filter(({ clause }) => clauses.includes(clause)),
+  };
+}
+
+export function getActScore({ acts }: Findings, act: DialogueAct): number {
+  return acts.get(act)?.score ?? 0;
 }
 
 export interface FindingQuery {

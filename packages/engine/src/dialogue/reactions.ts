@@ -4,7 +4,7 @@ import type { Intent, Line, Persona } from '../persona/compilePersona.ts';
 import { listPositiveFlags } from '../persona/condition.ts';
 import { STATEMENT_KINDS, type IntentKind, type ReactionKind } from '../persona/personaSchema.ts';
 import type { DialogueEvent } from './applyReading.ts';
-import type { Finding, IntentFinding } from './findings.ts';
+import { getActScore, type Finding, type IntentFinding } from './findings.ts';
 import type { Reading } from './readMessage.ts';
 import type { LineQuery } from './replyBuilder.ts';
 
@@ -109,8 +109,7 @@ export function listDisruptionReactions({ persona, reading }: Exchange): Reactio
     reading.flags.has('word:artificial') ||
     reading.flags.has('word:exercise') ||
     reading.flags.has('word:legal');
-  const isMeta =
-    (reading.acts.get('meta')?.score ?? 0) >= (hasMetaWord ? CONFIDENCE.guessed : MIN_META_SCORE);
+  const isMeta = getActScore(reading, 'meta') >= (hasMetaWord ? CONFIDENCE.guessed : MIN_META_SCORE);
   return isMeta ? [createReaction(persona, 'meta')] : [];
 }
 
@@ -199,14 +198,8 @@ function listDeflections({ persona, reading }: Exchange): [number, Reaction][] {
   );
   const act = clause?.actScores[0]?.act;
   if (act === 'openQuestion') return [[DEFLECTION_SALIENCE.openQuestion, createReaction(persona, act)]];
-  return clause
-    ? [
-        [
-          act === 'closedQuestion' ? DEFLECTION_SALIENCE.closedQuestion : DEFLECTION_SALIENCE.other,
-          createReaction(persona, 'closedQuestion'),
-        ],
-      ]
-    : [];
+  const salience = act === 'closedQuestion' ? DEFLECTION_SALIENCE.closedQuestion : DEFLECTION_SALIENCE.other;
+  return clause ? [[salience, createReaction(persona, 'closedQuestion')]] : [];
 }
 
 /** Reactions to everything else in the message, the most salient first. */

@@ -7,6 +7,7 @@ import { hasFlag, listContextFlags, type DialogueState } from './dialogueState.t
 import {
   collectFindings,
   createIntentFinding,
+  restrictFindings,
   selectFindings,
   type Finding,
   type Findings,
@@ -81,7 +82,7 @@ export function readMessage(dialogue: Dialogue, state: DialogueState, message: s
   const unrepeatedClauses = analysis.clauses.filter(
     (clause) => !state.sentTextHashes.includes(clause.contentHash),
   );
-  const unrepeated = collectFindings(persona, state, unrepeatedClauses);
+  const unrepeated = restrictFindings(findings, unrepeatedClauses);
   const unrepeatedWordCount = unrepeatedClauses.reduce((sum, clause) => sum + clause.wordCount, 0);
   const flags = collectFlags(state, analysis, findings);
   const flagSet = createFlagSet(state, flags);

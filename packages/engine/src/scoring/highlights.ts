@@ -43,10 +43,8 @@ export function isCopiedFromHint(replay: Replay, { exchange, quote }: Evidence):
   const message = stripFormatting(exchange.message);
   return replay.exchanges.slice(0, exchange.index + 1).some(({ hintLine }) => {
     const hintText = stripFormatting(hintLine);
-    return (
-      (text.length >= MIN_COPIED_LENGTH && hintText.includes(text)) ||
-      (message.includes(hintText) && (hintText.includes(text) || text.includes(hintText)))
-    );
+    if (text.includes(hintText)) return true;
+    return hintText.includes(text) && (text.length >= MIN_COPIED_LENGTH || message.includes(hintText));
   });
 }
 
