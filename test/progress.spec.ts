@@ -57,6 +57,25 @@ test('acceptance 10: the leadership score appears after the third scored session
   await expect(page.getByText('Not enough sessions yet')).toBeHidden();
 });
 
+test('opening Progress does not wait for a sync that began before the last session', async ({
+  app,
+  page,
+}) => {
+  let releaseResponse;
+  await page.route(`**${routes.getHistoryChanges.path}?*`, async (route) => {
+    if (releaseResponse) return route.continue();
+    const response = await route.fetch();
+    releaseResponse = () => route.fulfill({ response });
+  });
+  await app.signIn({ tier: 'pro' });
+  await expect.poll(() => releaseResponse).toBeDefined();
+  await app.completeSession(SCENARIO_ID);
+  await app.openTab('Progress');
+  await page.getByRole('heading', { name: 'Progress' }).waitFor();
+  await releaseResponse();
+  await expect(page.getByRole('group', { name: '1 session' })).toBeVisible();
+});
+
 test('a free user sees an example whose four trend lines are drawn', async ({ app, page }) => {
   await app.signIn();
   await app.openTab('Progress');

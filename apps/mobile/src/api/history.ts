@@ -37,6 +37,12 @@ export function useHistorySync(): UseQueryResult<null> {
   });
 }
 
+/** The returned function replaces a sync in progress, whose response may predate the latest change. */
+export function useRestartHistorySync(): () => void {
+  const queryClient = useQueryClient();
+  return useCallback(() => void restartQueries(queryClient, HISTORY_SYNC_QUERY_KEY), [queryClient]);
+}
+
 /** The saved sessions on this device, newest first. */
 export function useHistoryRecordsQuery(): UseQueryResult<ProgressRecord[]> {
   const { localStore } = useServices();

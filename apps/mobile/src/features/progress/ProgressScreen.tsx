@@ -1,9 +1,9 @@
 import type { ProgressRecord } from '@coach/domain/progress';
 import { useFocusEffect } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
-import { useHistoryRecordsQuery, useHistorySync } from '../../api/history.ts';
+import { useHistoryRecordsQuery, useHistorySync, useRestartHistorySync } from '../../api/history.ts';
 import type { TabScreenProps } from '../../navigation/routes.ts';
 import { useTier } from '../../services/billing/useEntitlement.ts';
 import { useIsOnline } from '../../services/useIsOnline.ts';
@@ -41,11 +41,7 @@ export function ProgressScreen({ navigation }: TabScreenProps<'Progress'>): Reac
   const [isRefreshing, setIsRefreshing] = useState(false);
   const records = recordsQuery.data;
 
-  useFocusEffect(
-    useCallback(() => {
-      void syncHistory({ cancelRefetch: false });
-    }, [syncHistory]),
-  );
+  useFocusEffect(useRestartHistorySync());
 
   function refreshHistory(): void {
     setIsRefreshing(true);
